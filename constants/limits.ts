@@ -1,0 +1,14 @@
+export const NAME_LENGTH = 60;
+export const CATEGORY_NAME_LENGTH = 30;
+export const NOTES_LENGTH = 500;
+export const LONGEST_INTERVAL = 365;
+export const LAST_SEMI_DAY = 28;
+export const EARLIEST_REMINDER = 30;
+export const FIRST_DAY = '1970-01-01';
+export const LAST_DAY = '2099-12-31';
+export const PASSPHRASE_LENGTH = 10;
+export const PIN_LENGTH = { shortest: 4, longest: 6 } as const;
+export const BACKUP_MEGABYTES = 100;
+export const CSV_MEGABYTES = 5;
+export const CSV_ROWS = 20_000;
+export const MEGABYTE = 1024 * 1024;

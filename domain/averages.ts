@@ -1,0 +1,48 @@
+import type { Cycle, Minor, Recurring } from '@/interfaces/records';
+import { exact, round, sum, times, type Exact } from './exact';
+
+export type Period = 'month' | 'year';
+
+const PER_YEAR = {
+  weekly: 52,
+  monthly: 12,
+  semimonthly: 24,
+  yearly: 1,
+  day: 365,
+  week: 52,
+  month: 12,
+} as const;
+
+/** Charges in a year, before dividing by a custom interval. */
+const perYear = (cycle: Cycle): number =>
+  PER_YEAR[cycle.cycleType === 'custom' ? cycle.customUnit! : cycle.cycleType];
+
+const monthlyOf = (amount: Minor, cycle: Cycle): Exact =>
+  times(exact(amount, 12 * (cycle.customEvery ?? 1)), perYear(cycle));
+
+/** The monthly equivalent of one item. */
+export const itemAverage = (item: Recurring): Exact => monthlyOf(item.amountMinor, item);
+
+/** The monthly equivalent of many items. Whole amounts on the same cycle are added first. */
+export function monthlyAverage(items: readonly Recurring[]): Exact {
+  const groups = new Map<number, { cycle: Cycle; amount: Minor }>();
+  for (const item of items) {
+    const key = perYear(item) * 1000 + (item.customEvery ?? 1);
+    const group = groups.get(key);
+    if (group) group.amount += item.amountMinor;
+    else groups.set(key, { cycle: item, amount: item.amountMinor });
+  }
+  return sum([...groups.values()].map(({ amount, cycle }) => monthlyOf(amount, cycle)));
+}
+
+/** A monthly average as it is shown. The yearly figure comes from the unrounded monthly one. */
+export const shown = (monthly: Exact, period: Period = 'month'): Minor =>
+  round(period === 'year' ? times(monthly, 12) : monthly);
+
+/** Orders by monthly equivalent, largest first. The cross products stay within safe integers. */
+export const costliestFirst = (a: Recurring, b: Recurring): number =>
+  b.amountMinor * perYear(b) * (a.customEvery ?? 1) - a.amountMinor * perYear(a) * (b.customEvery ?? 1);
+
+/** For ranking only; never shown. */
+export const roughAverage = (item: Recurring): number =>
+  (item.amountMinor * perYear(item)) / 12 / (item.customEvery ?? 1);
