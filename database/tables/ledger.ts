@@ -1,0 +1,13 @@
+import type { Ledger } from '@/interfaces/records';
+import type { Connection } from '../driver';
+import { selectCategories } from './categories';
+import { selectIncomes } from './incomes';
+import { selectSettings } from './settings';
+import { selectSubscriptions } from './subscriptions';
+
+export const selectLedger = async (db: Connection): Promise<Ledger> => ({
+  settings: await selectSettings(db),
+  categories: await selectCategories(db),
+  subscriptions: await selectSubscriptions(db),
+  incomes: await selectIncomes(db),
+});
