@@ -5,6 +5,8 @@ import { UserError } from '../errors';
 export interface Answers {
   dateOrder?: 'day-first' | 'month-first';
   decimalMark?: DecimalMark;
+  /** The currency that an empty app takes on. */
+  currency?: string;
 }
 
 /** The file cannot be read until one of `choices` is taken. */
@@ -16,3 +18,6 @@ export class AmbiguityError extends UserError {
     super(message);
   }
 }
+
+/** How a file writes its dates and numbers, once that is settled. */
+export type Spelling = Required<Pick<Answers, 'dateOrder' | 'decimalMark'>>;

@@ -9,7 +9,7 @@ import { categoryName, checkSubscription } from '../validation';
 import { currenciesOf, splitAmount, unambiguousNumber } from './amounts';
 import { keyword, type Column } from './columns';
 import { readDate } from './dates';
-import type { Answers } from './question';
+import type { Spelling } from './question';
 import type { TableRow } from './table';
 import { unguardText } from './write';
 
@@ -75,7 +75,7 @@ function cycleFields(row: TableRow): Partial<SubscriptionDraft> {
   return { cycleType };
 }
 
-function dateField(row: TableRow, column: Column, answers: Required<Answers>): string {
+function dateField(row: TableRow, column: Column, answers: Spelling): string {
   const cell = row.cells[column];
   if (NO_VALUE.test(keyword(cell))) return '';
   const day = readDate(cell, answers.dateOrder);
@@ -88,7 +88,7 @@ export const statedCurrencies = ({ cells }: TableRow): string[] =>
   [cells.currency.trim(), splitAmount(cells.amount).sign].filter(Boolean);
 
 /** Reads one row by the form's own rules. Throws the reason for skipping it. */
-export function readRow(row: TableRow, currency: string, answers: Required<Answers>): ImportedItem {
+export function readRow(row: TableRow, currency: string, answers: Spelling): ImportedItem {
   const { cells } = row;
   if (row.overflows)
     throw new UserError('The row has more cells than the header. Put quotes around text with commas.');

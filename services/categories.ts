@@ -1,0 +1,41 @@
+import { newId } from '@/database/ids';
+import { deleteRow, upsertRows } from '@/database/rows';
+import { write } from '@/database/session';
+import { CATEGORY, selectCategories } from '@/database/tables/categories';
+import { selectLedger } from '@/database/tables/ledger';
+import { selectSettings } from '@/database/tables/settings';
+import { valueOrThrow } from '@/domain/fields';
+import { checkCustomCategoryTotal } from '@/domain/tiers';
+import { checkCategory, type CategoryDraft } from '@/domain/validation';
+import type { LedgerChange } from '@/interfaces/changes';
+
+export const saveCategory = ({
+  id = newId(),
+  draft,
+}: {
+  id?: string;
+  draft: CategoryDraft;
+}): Promise<LedgerChange> =>
+  write(async (db) => {
+    const all = await selectCategories(db);
+    const before = all.find((category) => category.id === id);
+    const input = valueOrThrow(
+      checkCategory(
+        draft,
+        all.filter((category) => category !== before),
+      ),
+    );
+    if (!before) {
+      const custom = all.filter((category) => !category.builtIn).length;
+      checkCustomCategoryTotal((await selectSettings(db)).proEntitlement, custom + 1);
+    }
+    await upsertRows(db, CATEGORY, [{ ...input, id, builtIn: before?.builtIn ?? false }]);
+    return { categories: await selectCategories(db) };
+  });
+
+/** The schema moves its items to Uncategorised. */
+export const deleteCategory = (id: string): Promise<LedgerChange> =>
+  write(async (db) => {
+    await deleteRow(db, CATEGORY, id);
+    return selectLedger(db);
+  });

@@ -1,0 +1,23 @@
+import { write } from '@/database/session';
+import { updateSettings } from '@/database/tables/settings';
+import type { LedgerChange } from '@/interfaces/changes';
+import type { Product, ProductId } from '@/interfaces/platform';
+import type { Entitlement } from '@/interfaces/records';
+import { billing } from '@/platform/billing';
+
+export { billingControls } from '@/platform/billing';
+
+/** A failed call never gets here, so the last known entitlement stays. */
+const remember = (proEntitlement: Entitlement): Promise<LedgerChange> =>
+  write(async (db) => ({
+    settings: await updateSettings(db, { proEntitlement, entitlementCheckedAt: new Date().toISOString() }),
+  }));
+
+export const checkEntitlement = (): Promise<LedgerChange> => billing.getEntitlement().then(remember);
+export const restorePurchases = (): Promise<LedgerChange> => billing.restore().then(remember);
+export const buyPro = (product: ProductId): Promise<LedgerChange> => billing.purchase(product).then(remember);
+
+export const loadOffer = async (): Promise<{ products: Product[]; terms: string }> => ({
+  products: await billing.getProducts(),
+  terms: billing.terms,
+});

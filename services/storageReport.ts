@@ -1,0 +1,17 @@
+import { engine } from '@/database/engine';
+import { bytesUsed, countRecords, isIntact, type RecordCounts } from '@/database/health';
+import { read } from '@/database/session';
+
+export interface StorageReport extends RecordCounts {
+  cipher: string | null;
+  bytes: number;
+}
+
+export const reportOnStorage = (): Promise<StorageReport> =>
+  read(async (db) => ({
+    ...(await countRecords(db)),
+    cipher: await engine.cipherOf(db),
+    bytes: await bytesUsed(db),
+  }));
+
+export const checkIntegrity = (): Promise<boolean> => read(isIntact);

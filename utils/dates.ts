@@ -1,0 +1,44 @@
+import { dayIn, ordinalOf } from '@/domain/day';
+import type { Day, Month } from '@/interfaces/records';
+import { deviceLocale } from '@/platform/locale';
+
+const DAY_MS = 86_400_000;
+
+/** Building a formatter is slow, so each is built on first use and kept. */
+function formatter(options: Intl.DateTimeFormatOptions): (time: number) => string {
+  let built: Intl.DateTimeFormat | undefined;
+  return (time) =>
+    (built ??= new Intl.DateTimeFormat(deviceLocale(), { ...options, timeZone: 'UTC' })).format(time);
+}
+
+function dayFormatter(options: Intl.DateTimeFormatOptions): (day: Day) => string {
+  const format = formatter(options);
+  return (day) => format(ordinalOf(day) * DAY_MS);
+}
+
+// The grid and the timeline count Gregorian months, whichever calendar the locale prefers.
+function monthFormatter(options: Intl.DateTimeFormatOptions): (month: Month) => string {
+  const format = dayFormatter({ ...options, calendar: 'gregory' });
+  return (month) => format(dayIn(month, 15));
+}
+
+export const fullDate = dayFormatter({
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+  calendar: 'gregory',
+});
+export const weekdayName = dayFormatter({ weekday: 'short' });
+export const monthAndYear = monthFormatter({ month: 'long', year: 'numeric' });
+export const shortMonth = monthFormatter({ month: 'short' });
+const dayAndMonth = dayFormatter({ day: 'numeric', month: 'short', calendar: 'gregory' });
+const clock = formatter({ hour: 'numeric', minute: '2-digit' });
+
+export const clockTime = (time: string): string => clock(Date.parse(`1970-01-01T${time}:00Z`));
+
+export function nearDate(day: Day, today: Day): string {
+  const days = ordinalOf(day) - ordinalOf(today);
+  if (days === 0) return 'Today';
+  if (days === 1) return 'Tomorrow';
+  return day.slice(0, 4) === today.slice(0, 4) ? dayAndMonth(day) : fullDate(day);
+}
