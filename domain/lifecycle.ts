@@ -51,6 +51,19 @@ export const correctableCharges = (item: Subscription, now: Date): number =>
 export const hasPastCharges = (item: Subscription, now: Date): boolean =>
   item.termsSince !== null || correctableCharges(item, now) > 0;
 
+// A semi-monthly trial charges on its last day, so a trial matters even where it leaves the anchor alone.
+const termsKey = (terms: SubscriptionInput): string =>
+  [
+    terms.amountMinor,
+    cycleKey(terms),
+    terms.trialEndsOn ? 'trial' : 'start',
+    terms.trialEndsOn ?? terms.startDate,
+  ].join();
+
+/** Whether an edit changes what is charged, or when. */
+export const changesTerms = (before: Subscription, input: SubscriptionInput): boolean =>
+  termsKey(before) !== termsKey(input);
+
 export function editSubscription(
   before: Subscription,
   input: SubscriptionInput,
@@ -61,9 +74,7 @@ export function editSubscription(
   const newCycle = cycleKey(input) !== cycleKey(before);
   const newDates = anchorOf(input) !== anchorOf({ ...before, anchorDate: null });
   const item: Subscription = { ...frozen.item, ...input, anchorDate: newDates ? null : before.anchorDate };
-  // A semi-monthly trial charges on its last day, so adding or dropping one changes the charges too.
-  const newSchedule = newCycle || newDates || input.trialEndsOn !== before.trialEndsOn;
-  if (!newSchedule && input.amountMinor === before.amountMinor) return { ...frozen, item };
+  if (!changesTerms(before, input)) return { ...frozen, item };
   if (newCycle) item.formerPrices = [];
 
   if (choices.correctPast || !hasPastCharges(before, now)) {

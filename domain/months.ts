@@ -86,3 +86,9 @@ export const inDateOrder = (charges: readonly Charge[]): Charge[] =>
 
 export const chargesIn = (source: ChargeSource, month: Month): Charge[] =>
   inDateOrder([...chargesByDay(source, month).values()].flat());
+
+/** Narrows a source to one category, if a key is given. */
+export const inCategory = (source: ChargeSource, key: string | undefined): ChargeSource =>
+  key
+    ? { ...source, subscriptions: source.subscriptions.filter((item) => categoryKey(item) === key) }
+    : source;

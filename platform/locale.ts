@@ -1,5 +1,5 @@
 import countryToCurrency from 'country-to-currency';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 
 const regionCurrencies: Record<string, string | undefined> = countryToCurrency;
 
@@ -10,6 +10,3 @@ export function deviceCurrency(): string | undefined {
   const { currencyCode, regionCode } = getLocales()[0];
   return currencyCode ?? regionCurrencies[regionCode ?? ''];
 }
-
-/** 0 is Sunday. */
-export const firstWeekday = (): number => (getCalendars()[0].firstWeekday ?? 2) - 1;

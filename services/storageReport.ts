@@ -2,6 +2,8 @@ import { engine } from '@/database/engine';
 import { bytesUsed, countRecords, isIntact, type RecordCounts } from '@/database/health';
 import { read } from '@/database/session';
 
+export type { RecordCounts };
+
 export interface StorageReport extends RecordCounts {
   cipher: string | null;
   bytes: number;

@@ -6,8 +6,10 @@ export interface MoneyFormat {
   (amount: Minor): string;
   /** With a plus sign when above zero. */
   signed(amount: Minor): string;
-  /** A round value for an axis, in whole units: `1.5k`. */
-  tick(units: number): string;
+  /** Without the currency sign, where room is short. */
+  bare(amount: Minor): string;
+  /** A round value on an axis: `1.5k`. */
+  tick(amount: Minor): string;
   minorPerUnit: number;
 }
 
@@ -25,18 +27,17 @@ const formats = new Map<string, MoneyFormat>();
 function createFormat(currency: string): MoneyFormat {
   const digits = digitsOf(currency);
   const minorPerUnit = 10 ** digits;
-  const full = new Intl.NumberFormat(deviceLocale(), {
-    style: 'currency',
-    currency,
-    minimumFractionDigits: digits,
-    maximumFractionDigits: digits,
-  });
+  const fraction = { minimumFractionDigits: digits, maximumFractionDigits: digits };
+  const full = new Intl.NumberFormat(deviceLocale(), { style: 'currency', currency, ...fraction });
+  const bare = new Intl.NumberFormat(deviceLocale(), fraction);
   const short = new Intl.NumberFormat(deviceLocale(), { maximumFractionDigits: 3 });
   const format = (amount: Minor): string => full.format(amount / minorPerUnit);
   return Object.assign(format, {
     minorPerUnit,
     signed: (amount: Minor) => (amount > 0 ? '+' : '') + format(amount),
-    tick(units: number) {
+    bare: (amount: Minor) => bare.format(amount / minorPerUnit),
+    tick(amount: Minor) {
+      const units = amount / minorPerUnit;
       const [size, suffix] = SCALES.find(([threshold]) => units >= threshold) ?? SCALES[4];
       return short.format(units / size) + suffix;
     },

@@ -1,0 +1,14 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { Dock } from '@/components/navigation/Dock';
+import { gateScreen } from '@/components/shell/ScreenGate';
+
+export default function TabsLayout(): ReactNode {
+  return (
+    <Tabs
+      screenLayout={gateScreen}
+      screenOptions={{ headerShown: false }}
+      tabBar={(bar) => <Dock {...bar} />}
+    />
+  );
+}

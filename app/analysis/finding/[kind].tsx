@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { FindingItems } from '@/components/ui/analytics/FindingItems';
+
+export default function FindingRoute(): ReactNode {
+  return <FindingItems kind={useLocalSearchParams<{ kind: string }>().kind} />;
+}

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { WhatIf } from '@/components/ui/analytics/WhatIf';
+
+export default function WhatIfRoute(): ReactNode {
+  return <WhatIf category={useLocalSearchParams<{ category?: string }>().category} />;
+}

@@ -1,0 +1,1 @@
+export { IncomeList as default } from '@/components/ui/income/IncomeList';

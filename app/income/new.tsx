@@ -1,0 +1,1 @@
+export { IncomeForm as default } from '@/components/forms/IncomeForm';

@@ -1,0 +1,1 @@
+export { CurrencySetting as default } from '@/components/ui/settings/CurrencySetting';

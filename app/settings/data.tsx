@@ -1,0 +1,1 @@
+export { YourData as default } from '@/components/ui/backup/YourData';

@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { PinPage } from '@/components/ui/lock/PinPage';
+
+export default function PinRoute(): ReactNode {
+  return <PinPage turningOff={useLocalSearchParams<{ off?: string }>().off !== undefined} />;
+}

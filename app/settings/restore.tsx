@@ -1,0 +1,1 @@
+export { RestoreFlow as default } from '@/components/ui/backup/RestoreFlow';

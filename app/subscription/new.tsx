@@ -1,0 +1,1 @@
+export { SubscriptionForm as default } from '@/components/forms/SubscriptionForm';

@@ -1,0 +1,107 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useAttempt } from '@/hooks/useAttempt';
+import { warnBeforeUnload } from '@/platform/unload';
+import { goBack } from '@/utils/navigation';
+import { AppButton } from '../button';
+import { GlyphButton } from '../button/GlyphButton';
+import { FieldError } from '../field/FieldFrame';
+import { Callout } from '../notice';
+import { TypingPage } from '../page';
+import type { Fill } from '../page/Masthead';
+import { ChoiceSheet } from '../sheet/ChoiceSheet';
+
+interface Props<Draft extends FieldValues> {
+  form: UseFormReturn<Draft>;
+  title: string;
+  fill?: Fill;
+  top?: ReactNode;
+  saveLabel?: string;
+  onSave: (draft: Draft) => Promise<unknown>;
+  /** Adds a Delete button, which asks first. */
+  removal?: { question: string; consequence: string; run: () => Promise<unknown> };
+  children: ReactNode;
+}
+
+/** Saves once however often Save is tapped, keeps everything if that fails, and asks before changes are dropped. */
+export function FormPage<Draft extends FieldValues>({
+  form,
+  saveLabel = 'Save',
+  onSave,
+  removal,
+  children,
+  ...page
+}: Props<Draft>): ReactNode {
+  const navigation = useNavigation();
+  const attempt = useAttempt();
+  const { isDirty, errors } = useFormState({ control: form.control });
+  const stage = useRef<'editing' | 'writing' | 'done'>('editing');
+  const [busy, setBusy] = useState(false);
+  const [problem, setProblem] = useState<string>();
+  const [exit, setExit] = useState<NavigationAction>();
+  const [removing, setRemoving] = useState(false);
+
+  usePreventRemove(isDirty, ({ data }) =>
+    stage.current === 'done' ? navigation.dispatch(data.action) : setExit(data.action),
+  );
+  useEffect(() => (isDirty ? warnBeforeUnload() : undefined), [isDirty]);
+
+  async function writeAndLeave(work: () => Promise<unknown>): Promise<void> {
+    if (stage.current !== 'editing') return;
+    stage.current = 'writing';
+    setBusy(true);
+    setProblem(undefined);
+    const written = await attempt(work(), setProblem);
+    stage.current = written ? 'done' : 'editing';
+    if (!written) setBusy(false);
+    else if (navigation.isFocused()) goBack();
+  }
+
+  const save = (): void => void form.handleSubmit((draft) => writeAndLeave(() => onSave(draft)))();
+
+  return (
+    <FormProvider {...form}>
+      <TypingPage
+        {...page}
+        action={
+          removal && (
+            <GlyphButton
+              glyph="trash-outline"
+              name="Delete"
+              tone="onFill"
+              onPress={() => setRemoving(true)}
+            />
+          )
+        }
+        footer={
+          <>
+            {problem && <Callout hue="spend" text={problem} />}
+            {Object.keys(errors).length > 0 && <FieldError error="Check the marked fields." />}
+            <AppButton label={saveLabel} busy={busy} onPress={save} />
+          </>
+        }
+      >
+        {children}
+      </TypingPage>
+      {exit && (
+        <ChoiceSheet
+          title="Discard your changes?"
+          message="What you typed here will be lost."
+          choices={[{ label: 'Discard', look: 'danger', onPress: () => navigation.dispatch(exit) }]}
+          cancelLabel="Keep editing"
+          onClose={() => setExit(undefined)}
+        />
+      )}
+      {removal && removing && (
+        <ChoiceSheet
+          title={removal.question}
+          message={removal.consequence}
+          choices={[{ label: 'Delete', look: 'danger', onPress: () => writeAndLeave(removal.run) }]}
+          onClose={() => setRemoving(false)}
+        />
+      )}
+    </FormProvider>
+  );
+}

@@ -1,0 +1,60 @@
+import { useId, type ReactNode } from 'react';
+import Svg, { Defs, G, Line, Path, Pattern, Rect } from 'react-native-svg';
+import { useUnistyles } from 'react-native-unistyles';
+import { PLOT_HEIGHT, type ColumnGeometry } from './columnGeometry';
+
+interface Props {
+  geometry: ColumnGeometry;
+  width: number;
+  /** Room above the top tick. */
+  headroom: number;
+  /** Where the forecast starts. */
+  forecastX: number;
+  showsIncome: boolean;
+  colourOf: (key: string) => string;
+}
+
+/** The timeline's drawing. Its labels and tap targets lie over it. */
+export function ColumnPlot({
+  geometry,
+  width,
+  headroom,
+  forecastX,
+  showsIncome,
+  colourOf,
+}: Props): ReactNode {
+  const { theme } = useUnistyles();
+  const hatch = `hatch${useId().replace(/\W/g, '')}`;
+  return (
+    <Svg width={width} height={headroom + PLOT_HEIGHT + 1} aria-hidden>
+      <Defs>
+        <Pattern id={hatch} width={7} height={7} patternUnits="userSpaceOnUse">
+          <Path d="M-1,1l2,-2M0,7l7,-7M6,8l2,-2" stroke={theme.ground} strokeWidth={1} strokeOpacity={0.55} />
+        </Pattern>
+      </Defs>
+      <Rect x={forecastX} width={width - forecastX} height={headroom + PLOT_HEIGHT} fill={theme.card} />
+      <G transform={`translate(0 ${headroom})`}>
+        {geometry.ticks.map(({ value, y }) => (
+          <Line key={value} x2={width} y1={y} y2={y} stroke={value === 0 ? theme.control : theme.line} />
+        ))}
+        {geometry.stacks.map(({ key, path }) => (
+          <Path key={key} testID="timeline-stack" d={path} fill={colourOf(key)} />
+        ))}
+        <Path d={geometry.forecast} fill={`url(#${hatch})`} />
+        <Path d={geometry.seams} stroke={theme.ground} />
+        <Path d={geometry.trials} fill={theme.warnTint} stroke={theme.warnInk} strokeDasharray="3 2" />
+        {showsIncome && (
+          <Line
+            testID="income-line"
+            x1={forecastX}
+            x2={width}
+            y1={geometry.incomeY}
+            y2={geometry.incomeY}
+            stroke={theme.earnInk}
+            strokeWidth={2.5}
+          />
+        )}
+      </G>
+    </Svg>
+  );
+}

@@ -1,0 +1,138 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useBook } from '@/context/book';
+import { monthKey, monthOf } from '@/domain/day';
+import { exact, percentages } from '@/domain/exact';
+import type { MonthTotals } from '@/domain/months';
+import { useViewport } from '@/hooks/useViewport';
+import type { Minor, Month } from '@/interfaces/records';
+import { TOUCH } from '@/theme/metrics';
+import { FIGURE_WIDTH } from '@/theme/type';
+import { monthAndYear, shortMonth } from '@/utils/dates';
+import { Tappable } from '../tappable';
+import { AppText } from '../text';
+import { columnGeometry, PLOT_HEIGHT } from './columnGeometry';
+import { ColumnPlot } from './ColumnPlot';
+
+interface Props {
+  months: MonthTotals[];
+  /** 0 draws no line. */
+  income: Minor;
+  onSelect: (month: Month) => void;
+}
+
+const AXIS_FONT = 11;
+const AXIS_LINE = 15;
+const SPOKEN_CATEGORIES = 3;
+
+export function Timeline({ months, income, onSelect }: Props): ReactNode {
+  const { money, today, categoryOf } = useBook();
+  const { textScale, contentWidth } = useViewport();
+  const scroller = useRef<ScrollView>(null);
+  const widthOf = (texts: string[]): number =>
+    Math.ceil(Math.max(...texts.map((text) => text.length)) * AXIS_FONT * FIGURE_WIDTH * textScale);
+
+  const current = months.findIndex(({ month }) => month === monthOf(today));
+  const figures = months.flatMap(({ month, total, trialEnding }) => [
+    money.bare(total),
+    `+${money.bare(trialEnding)}`,
+    shortMonth(month),
+  ]);
+  const slotWidth = Math.max(TOUCH, widthOf(figures) + 2);
+  const geometry = columnGeometry({ months, current, slotWidth, income, minorPerUnit: money.minorPerUnit });
+  const axisWidth = widthOf(geometry.ticks.map(({ value }) => money.tick(value))) + 10;
+  const line = AXIS_LINE * textScale;
+  const headroom = line + 14;
+
+  function spoken({ month, total, trialEnding, categories }: MonthTotals): string {
+    const parts = [...categories].sort((a, b) => b[1] - a[1]);
+    const shares = percentages(parts.map(([, amount]) => exact(amount)));
+    return [
+      `${monthAndYear(month)}, ${money(total)} ${month < monthOf(today) ? 'charged' : 'forecast'}`,
+      ...(trialEnding > 0 ? [`${money.signed(trialEnding)} trial ending`] : []),
+      ...parts
+        .slice(0, SPOKEN_CATEGORIES)
+        .map(([key, amount], at) => `${categoryOf(key).name} ${money(amount)}, ${shares[at]}%`),
+    ].join('; ');
+  }
+
+  function showThisMonth(): void {
+    const slotsBefore = Math.floor(((contentWidth - axisWidth) / slotWidth - 1) / 2);
+    scroller.current?.scrollTo({ x: (current - Math.max(slotsBefore, 0)) * slotWidth, animated: false });
+  }
+
+  return (
+    <View style={styles.chart}>
+      <View aria-hidden style={{ width: axisWidth }}>
+        {geometry.ticks.map(({ value, y }) => (
+          <AppText
+            key={value}
+            variant="axis"
+            tone="muted"
+            style={[styles.tick, { top: headroom + y - line / 2 }]}
+          >
+            {money.tick(value)}
+          </AppText>
+        ))}
+      </View>
+      <ScrollView
+        ref={scroller}
+        horizontal
+        snapToInterval={slotWidth}
+        onContentSizeChange={showThisMonth}
+        style={styles.scroller}
+      >
+        <View style={styles.plot}>
+          <ColumnPlot
+            geometry={geometry}
+            width={slotWidth * months.length}
+            headroom={headroom}
+            forecastX={current * slotWidth}
+            showsIncome={income > 0}
+            colourOf={(key) => categoryOf(key).colour}
+          />
+          <AppText
+            variant="axis"
+            tone="muted"
+            aria-hidden
+            style={[styles.forecast, { left: current * slotWidth + 6 }]}
+          >
+            Forecast
+          </AppText>
+        </View>
+        {months.map((totals, index) => (
+          <Tappable
+            key={totals.month}
+            testID={`timeline-${monthKey(totals.month)}`}
+            aria-label={spoken(totals)}
+            onPress={() => onSelect(totals.month)}
+            style={[styles.slot, { width: slotWidth, paddingTop: headroom + PLOT_HEIGHT + 6 }]}
+          >
+            <AppText variant="axis" tone={index === current ? 'brandInk' : 'muted'}>
+              {shortMonth(totals.month)}
+            </AppText>
+            <AppText variant="axis">{totals.total > 0 ? money.bare(totals.total) : '–'}</AppText>
+            {totals.trialEnding > 0 && (
+              <AppText variant="axis" tone="warnInk">{`+${money.bare(totals.trialEnding)}`}</AppText>
+            )}
+            {(index === 0 || totals.month % 12 === 0) && (
+              <AppText variant="axis" tone="muted">
+                {monthKey(totals.month).slice(0, 4)}
+              </AppText>
+            )}
+          </Tappable>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { flexDirection: 'row' },
+  scroller: { flex: 1 },
+  tick: { position: 'absolute', right: 6 },
+  plot: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  forecast: { position: 'absolute', top: 4 },
+  slot: { alignItems: 'center', paddingBottom: 8 },
+});

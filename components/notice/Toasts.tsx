@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { StyleSheet } from 'react-native-unistyles';
+import { COLUMN } from '@/theme/metrics';
+import type { Hue } from '../glyph/GlyphTile';
+import { Callout } from '.';
+
+const toastIn = (hue: Hue) =>
+  function drawToast({ text1, isVisible }: ToastConfigParams<unknown>): ReactNode {
+    return <View style={styles.toast}>{isVisible && text1 && <Callout hue={hue} text={text1} />}</View>;
+  };
+
+const KINDS = { success: toastIn('earn'), info: toastIn('warn'), error: toastIn('spend') };
+
+export function Toasts(): ReactNode {
+  return (
+    <Toast config={KINDS} topOffset={useSafeAreaInsets().top + 60} swipeable={false} visibilityTime={2500} />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: { ...COLUMN, pointerEvents: 'none' },
+});

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet } from 'react-native-unistyles';
+import { COLUMN, TOUCH } from '@/theme/metrics';
+import { goBack } from '@/utils/navigation';
+import { GlyphButton } from '../button/GlyphButton';
+import { AppText } from '../text';
+
+export type Fill = 'brand' | 'spend' | 'earn';
+
+export interface MastheadProps {
+  title: string;
+  fill?: Fill;
+  /** Null on a tab, which has nowhere to go back to. */
+  onBack?: (() => void) | null;
+  action?: ReactNode;
+}
+
+export function Masthead({ title, fill = 'brand', onBack = goBack, action }: MastheadProps): ReactNode {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View style={[fills[fill], { paddingTop: top }]}>
+      <View style={styles.bar}>
+        <View style={styles.end}>
+          {onBack && <GlyphButton glyph="arrow-back" name="Back" tone="onFill" onPress={() => onBack()} />}
+        </View>
+        <AppText variant="heading" tone="onFill" role="heading" aria-level={1} centred style={styles.title}>
+          {title}
+        </AppText>
+        <View style={styles.end}>{action}</View>
+      </View>
+    </View>
+  );
+}
+
+export const fills = StyleSheet.create((theme) => ({
+  brand: { backgroundColor: theme.brand },
+  spend: { backgroundColor: theme.spend },
+  earn: { backgroundColor: theme.earn },
+}));
+
+const styles = StyleSheet.create({
+  bar: {
+    ...COLUMN,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 60,
+    paddingHorizontal: 6,
+    paddingVertical: 4,
+  },
+  end: { width: TOUCH },
+  title: { flex: 1 },
+});

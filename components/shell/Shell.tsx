@@ -1,0 +1,64 @@
+import { router, Stack } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { BookContext } from '@/context/book';
+import { openOverlays } from '@/context/overlays';
+import { useLedger } from '@/hooks/data/ledger';
+import { useEntitlementCheck } from '@/hooks/data/pro';
+import { useReminderSync } from '@/hooks/data/reminders';
+import { useLaunch, useVault } from '@/hooks/data/vault';
+import { useAutoLock } from '@/hooks/useAutoLock';
+import { useEntryPoints } from '@/hooks/useEntryPoints';
+import { useObserved } from '@/hooks/useObserved';
+import { Cover } from './Cover';
+import { gateScreen } from './ScreenGate';
+import { useOpenBook } from './useOpenBook';
+
+/** Takes its children away from screen readers and, through the browser's `inert`, from the keyboard. */
+function Behind({ covered, children }: { covered: boolean; children: ReactNode }): ReactNode {
+  return (
+    <View aria-hidden={covered} {...{ inert: covered }} style={styles.fill}>
+      {children}
+    </View>
+  );
+}
+
+function BehindOverlays({ children }: { children: ReactNode }): ReactNode {
+  return <Behind covered={useObserved(openOverlays) > 0}>{children}</Behind>;
+}
+
+export function Shell(): ReactNode {
+  const { theme } = useUnistyles();
+  const { phase, generation } = useVault();
+  const ledger = useLedger(phase === 'open');
+  const book = useOpenBook(ledger);
+
+  useLaunch();
+  useAutoLock();
+  useEntryPoints();
+  useEntitlementCheck(book !== null);
+  useReminderSync(book);
+  // Routes into erased or replaced data lead nowhere.
+  useEffect(() => {
+    if (generation > 0) router.dismissTo('/');
+  }, [generation]);
+
+  return (
+    <BookContext value={book}>
+      <BehindOverlays>
+        <Behind covered={!book}>
+          <Stack
+            screenLayout={gateScreen}
+            screenOptions={{ headerShown: false, contentStyle: { backgroundColor: theme.ground } }}
+          />
+        </Behind>
+        {!book && <Cover firstRun={ledger !== undefined} />}
+      </BehindOverlays>
+    </BookContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

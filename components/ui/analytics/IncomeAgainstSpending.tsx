@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useUnistyles } from 'react-native-unistyles';
+import { useBook } from '@/context/book';
+import { percentOf } from '@/domain/exact';
+import { addIncome } from '@/utils/navigation';
+import { AppButton } from '../../button';
+import { BarRow } from '../../graph/BarRow';
+import { Card, Fact, Section } from '../../layout';
+import { AppText } from '../../text';
+import { RoundingRow } from './RoundingRow';
+
+export function IncomeAgainstSpending(): ReactNode {
+  const { overview, incomes, money } = useBook();
+  const { theme } = useUnistyles();
+  const { income, monthly, margin } = overview;
+  const longest = Math.max(income, monthly, 1);
+  return (
+    <Section title="Income and spending" note="Monthly average">
+      {incomes.length === 0 ? (
+        <Card>
+          <AppText variant="label" tone="muted">
+            Add your income to see what is left each month.
+          </AppText>
+          <AppButton label="Add income" glyph="add" look="soft" onPress={addIncome} />
+        </Card>
+      ) : (
+        <>
+          <BarRow
+            name="Income"
+            colour={theme.earnInk}
+            amount={money(income)}
+            details={[]}
+            length={income / longest}
+          />
+          <BarRow
+            name="Spending"
+            colour={theme.spendInk}
+            amount={money(monthly)}
+            details={[`${percentOf(overview.spending, overview.earning)}% of income`]}
+            length={monthly / longest}
+          />
+          <RoundingRow amount={margin - (income - monthly)} />
+          <Card>
+            <Fact
+              label="Margin"
+              value={money(margin)}
+              tone={margin < 0 ? 'spendInk' : 'earnInk'}
+              testID="analytics-margin"
+            />
+          </Card>
+        </>
+      )}
+    </Section>
+  );
+}

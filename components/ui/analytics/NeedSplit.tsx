@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useUnistyles } from 'react-native-unistyles';
+import { useBook } from '@/context/book';
+import { byNeed } from '@/domain/breakdown';
+import type { Subscription } from '@/interfaces/records';
+import { needName } from '@/utils/labels';
+import { BarRow } from '../../graph/BarRow';
+import { Section } from '../../layout';
+import { RoundingRow } from './RoundingRow';
+
+export function NeedSplit({ items, children }: { items: Subscription[]; children?: ReactNode }): ReactNode {
+  const { money } = useBook();
+  const { theme } = useUnistyles();
+  if (items.length === 0) return null;
+  const { rows, rounding } = byNeed(items);
+  const whole = rows[0]!.length + rows[1]!.length;
+  return (
+    <Section title="Essential or not" note="Monthly average">
+      {rows.map(({ subject: essential, amount, percent, length }) => (
+        <BarRow
+          key={needName(essential)}
+          testID="need-row"
+          name={needName(essential)}
+          colour={essential ? theme.ink : theme.control}
+          amount={money(amount)}
+          details={[`${percent}%`]}
+          length={length / whole}
+        />
+      ))}
+      <RoundingRow amount={rounding} />
+      {children}
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { PASSPHRASE_LENGTH } from '@/constants/limits';
+import { checkPassphrase } from '@/domain/validation';
+import { useShareBackup } from '@/hooks/data/vault';
+import { tell } from '@/hooks/useAttempt';
+import { useDraftForm } from '@/hooks/useDraftForm';
+import { FormText } from '../../forms/fields';
+import { FormPage } from '../../forms/FormPage';
+import { Callout } from '../../notice';
+import { AppText } from '../../text';
+
+export function BackupForm(): ReactNode {
+  const { mutateAsync: share } = useShareBackup();
+  const form = useDraftForm({ passphrase: '', repeated: '' }, checkPassphrase, { secret: true });
+  return (
+    <FormPage
+      form={form}
+      title="Make a backup"
+      saveLabel="Create backup"
+      onSave={(draft) =>
+        share(draft).then(() => tell('Backup made. Keep it somewhere other than this device.'))
+      }
+    >
+      <AppText tone="muted">
+        One encrypted file with everything in it. Use it to move to a new phone, or if this one is lost.
+      </AppText>
+      <FormText
+        name="passphrase"
+        label="Passphrase"
+        placeholder={`At least ${PASSPHRASE_LENGTH} characters`}
+        secureTextEntry
+        autoCapitalize="none"
+      />
+      <FormText name="repeated" label="Type it again" secureTextEntry autoCapitalize="none" />
+      <Callout hue="warn" text="Without the passphrase, nobody can open the backup. It cannot be reset." />
+    </FormPage>
+  );
+}

@@ -1,0 +1,94 @@
+import { useState, type ReactNode } from 'react';
+import { useInspectBackup, usePickBackup, useRestoreBackup } from '@/hooks/data/vault';
+import { tell, useAttempt } from '@/hooks/useAttempt';
+import { useKeptState } from '@/hooks/useKeptState';
+import type { PickedFile } from '@/interfaces/platform';
+import { AppButton } from '../../button';
+import { TextField } from '../../field/TextField';
+import { Card, Fact } from '../../layout';
+import { Callout } from '../../notice';
+import { TypingPage } from '../../page';
+import { AppText } from '../../text';
+import { lastBackupLabel } from './lastBackupLabel';
+import { RecordFacts } from './RecordFacts';
+
+/** In Settings, the first run and the recovery screen alike, so it needs no open database. */
+export function RestoreFlow({ onBack }: { onBack?: () => void }): ReactNode {
+  const attempt = useAttempt();
+  const pick = usePickBackup();
+  const inspect = useInspectBackup();
+  const restore = useRestoreBackup();
+  const [file, setFile] = useKeptState<PickedFile | null>('backup', null);
+  const [passphrase, setPassphrase] = useState('');
+  const [problem, setProblem] = useState<string>();
+  const summary = inspect.data;
+
+  function run(work: Promise<unknown>): void {
+    setProblem(undefined);
+    void attempt(work, setProblem);
+  }
+
+  function adopt(picked: PickedFile | null): void {
+    if (!picked) return;
+    inspect.reset();
+    setFile(picked);
+  }
+
+  const source = file && { bytes: file.bytes, passphrase };
+  const step = summary ? (
+    <AppButton
+      label="Replace everything"
+      look="danger"
+      busy={restore.isPending}
+      onPress={() => run(restore.mutateAsync(source!).then(() => tell('Your backup is restored.')))}
+    />
+  ) : (
+    source && (
+      <AppButton
+        label="Open backup"
+        busy={inspect.isPending}
+        onPress={() => run(inspect.mutateAsync(source))}
+      />
+    )
+  );
+
+  return (
+    <TypingPage title="Restore a backup" onBack={onBack} footer={step}>
+      <AppText tone="muted">
+        {file
+          ? file.name
+          : 'Choose a backup made by this app. You see what it holds before anything changes.'}
+      </AppText>
+      <AppButton
+        label={file ? 'Choose another file' : 'Choose file'}
+        look={file ? 'soft' : 'solid'}
+        disabled={restore.isPending}
+        onPress={() => run(pick.mutateAsync().then(adopt))}
+      />
+      {file && !summary && (
+        <TextField
+          label="Passphrase"
+          value={passphrase}
+          onChange={setPassphrase}
+          editable={!inspect.isPending}
+          secureTextEntry
+          autoCapitalize="none"
+        />
+      )}
+      {problem && <Callout hue="spend" text={problem} />}
+      {summary && (
+        <>
+          <Card>
+            <Fact label="Made on" value={lastBackupLabel(summary.madeAt)} />
+            <Fact label="Currency" value={summary.currency} />
+            <RecordFacts counts={summary} />
+          </Card>
+          <Callout
+            hue="warn"
+            text="Restoring replaces everything that the app holds now. This cannot be undone."
+          />
+        </>
+      )}
+    </TypingPage>
+  );
+}

@@ -1,0 +1,119 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native-unistyles';
+import { useBook } from '@/context/book';
+import { monthOf, monthsRange } from '@/domain/day';
+import { chargesByDay, inDateOrder, monthTotals, type Charge } from '@/domain/months';
+import { useChargeSource, type LoadedCharges } from '@/hooks/data/charges';
+import { useKeptState } from '@/hooks/useKeptState';
+import type { Day, Month } from '@/interfaces/records';
+import { fullDate, monthAndYear } from '@/utils/dates';
+import { AppButton } from '../../button';
+import { GlyphButton } from '../../button/GlyphButton';
+import { Column, Row, Section } from '../../layout';
+import { ListPage } from '../../page';
+import { Hero } from '../../page/Hero';
+import { AppText } from '../../text';
+import { BigFigure } from '../../text/BigFigure';
+import { TrialEndingNote } from '../analytics/TrialsNote';
+import { ChargeCard } from '../subscriptions/ChargeCard';
+import { GRID_HEIGHT, MonthGrid } from './MonthGrid';
+import { MonthPager } from './MonthPager';
+
+const NO_CHARGES = new Map<Day, Charge[]>();
+
+const covers = (source: LoadedCharges | undefined, month: Month): source is LoadedCharges =>
+  source !== undefined && monthOf(source.range.from) <= month && month <= monthOf(source.range.to);
+
+const chargesOf = (source: LoadedCharges | undefined, month: Month): Map<Day, Charge[]> =>
+  covers(source, month) ? chargesByDay(source, month) : NO_CHARGES;
+
+export function Calendar(): ReactNode {
+  const { today, money } = useBook();
+  // Null follows today, also past midnight.
+  const [view, setView] = useKeptState<{ month: Month; day: Day | null } | null>('view', null);
+  const { month, day } = view ?? { month: monthOf(today), day: today };
+  // A whole year and its edges, so that most swipes find their history loaded.
+  const january = month - (month % 12);
+  const source = useChargeSource(monthsRange(january - 1, january + 12));
+  const totals = covers(source, month) ? monthTotals(source, month, month)[0] : undefined;
+  const charges = chargesOf(source, month);
+  const listed = day ? inDateOrder(charges.get(day) ?? []) : [];
+  const show = (next: Month): void => setView(next === monthOf(today) ? null : { month: next, day: null });
+
+  return (
+    <ListPage
+      title="Calendar"
+      onBack={null}
+      top={
+        <>
+          <Hero>
+            <Row gap={0}>
+              <GlyphButton
+                glyph="chevron-back"
+                name="Previous month"
+                tone="onFill"
+                onPress={() => show(month - 1)}
+              />
+              <Column grow>
+                <AppText variant="heading" tone="onFill" centred aria-live="polite" testID="calendar-month">
+                  {monthAndYear(month)}
+                </AppText>
+              </Column>
+              <GlyphButton
+                glyph="chevron-forward"
+                name="Next month"
+                tone="onFill"
+                onPress={() => show(month + 1)}
+              />
+            </Row>
+            <Column gap={0} style={styles.total}>
+              <BigFigure testID="calendar-total" tone="onFill">
+                {totals ? money(totals.total) : '…'}
+              </BigFigure>
+              <AppText variant="label" tone="onFill" centred>
+                {month > monthOf(today) ? 'To be charged' : 'Charged in this month'}
+              </AppText>
+              <TrialEndingNote amount={totals?.trialEnding ?? 0} tone="onFill" />
+            </Column>
+          </Hero>
+          <MonthPager
+            month={month}
+            height={GRID_HEIGHT}
+            onChange={show}
+            drawMonth={(page) => (
+              <MonthGrid
+                month={page}
+                charges={page === month ? charges : chargesOf(source, page)}
+                selected={day}
+                onSelect={(chosen) => setView({ month: page, day: chosen })}
+              />
+            )}
+          />
+        </>
+      }
+      items={listed}
+      keyOf={({ item }) => item.id}
+      drawItem={({ item, date, amountMinor }) => (
+        <ChargeCard testID="day-charge" item={item} date={date} amountMinor={amountMinor} />
+      )}
+    >
+      <Section
+        title={day ? fullDate(day) : 'Charges'}
+        note={
+          !day
+            ? 'Tap a day to see its charges.'
+            : totals && listed.length === 0
+              ? 'No charges on this day.'
+              : undefined
+        }
+        action={
+          day !== today && <AppButton compact look="soft" label="Today" onPress={() => setView(null)} />
+        }
+      />
+    </ListPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { alignItems: 'center' },
+});

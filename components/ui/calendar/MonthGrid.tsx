@@ -1,0 +1,112 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useBook } from '@/context/book';
+import { totalOf } from '@/domain/charges';
+import { dayOfMonth, daysOf, shiftDay, weekdayOf } from '@/domain/day';
+import type { Charge } from '@/domain/months';
+import { counted } from '@/domain/text';
+import type { Day, Month } from '@/interfaces/records';
+import { firstWeekday } from '@/platform/week';
+import { CONTENT_WIDTH } from '@/theme/metrics';
+import { fullDate, weekdayName } from '@/utils/dates';
+import { Dot } from '../../chip/Dot';
+import { Tappable } from '../../tappable';
+import { AppText } from '../../text';
+
+interface Props {
+  month: Month;
+  charges: Map<Day, Charge[]>;
+  selected: Day | null;
+  onSelect: (day: Day) => void;
+}
+
+const DOTS = 4;
+const WEEK_HEIGHT = 50;
+const NAMES_HEIGHT = 24;
+export const GRID_HEIGHT = NAMES_HEIGHT + 6 * WEEK_HEIGHT;
+
+// Seven columns must fit any phone, so the grid's text keeps its size. The list below it scales.
+const FIXED = { allowFontScaling: false } as const;
+
+function Marks({ charges }: { charges: Charge[] }): ReactNode {
+  const { categoryOf } = useBook();
+  if (charges.length > DOTS)
+    return <AppText {...FIXED} tone="brandInk" style={styles.small}>{`×${charges.length}`}</AppText>;
+  return charges.map(({ item, date }) => (
+    <Dot
+      key={item.id}
+      testID="charge-dot"
+      size={7}
+      colour={categoryOf(item.categoryId).colour}
+      hollow={date === item.trialEndsOn}
+    />
+  ));
+}
+
+export function MonthGrid({ month, charges, selected, onSelect }: Props): ReactNode {
+  const { today, money } = useBook();
+  const days = daysOf(month);
+  const lead = (weekdayOf(days[0]!) - firstWeekday() + 7) % 7;
+  return (
+    <View style={styles.grid}>
+      {Array.from({ length: 7 }, (_, column) => (
+        <AppText key={column} {...FIXED} tone="muted" centred aria-hidden style={[styles.name, styles.small]}>
+          {weekdayName(shiftDay(days[0]!, column - lead))}
+        </AppText>
+      ))}
+      <View style={{ width: `${lead * COLUMN_PERCENT}%` }} />
+      {days.map((day) => {
+        const due = charges.get(day) ?? [];
+        return (
+          <Tappable
+            key={day}
+            testID={`day-${day}`}
+            aria-label={`${fullDate(day)}, ${due.length > 0 ? `${counted(due.length, 'charge')}, ${money(totalOf(due))}` : 'no charges'}`}
+            onPress={() => onSelect(day)}
+            style={[styles.cell, day === today && styles.today, day === selected && styles.selected]}
+          >
+            <AppText
+              {...FIXED}
+              tone={day === today || day === selected ? 'brandInk' : 'ink'}
+              style={styles.number}
+            >
+              {dayOfMonth(day)}
+            </AppText>
+            <View style={styles.marks}>
+              <Marks charges={due} />
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const COLUMN_PERCENT = 14.28;
+
+const styles = StyleSheet.create((theme) => ({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    paddingHorizontal: 5,
+  },
+  name: { width: `${COLUMN_PERCENT}%`, height: NAMES_HEIGHT },
+  small: { fontSize: 12, lineHeight: 14 },
+  number: { fontSize: 15, lineHeight: 22 },
+  cell: {
+    width: `${COLUMN_PERCENT}%`,
+    height: WEEK_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: 14,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  today: { backgroundColor: theme.card },
+  selected: { borderColor: theme.brandInk },
+  marks: { flexDirection: 'row', alignItems: 'center', gap: 2, height: 14 },
+}));

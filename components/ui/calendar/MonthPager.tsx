@@ -1,0 +1,48 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import PagerView from 'react-native-pager-view';
+import type { Month } from '@/interfaces/records';
+
+export interface MonthPagerProps {
+  month: Month;
+  height: number;
+  onChange: (month: Month) => void;
+  drawMonth: (month: Month) => ReactNode;
+}
+
+/** Pages on each side of the centre. Reaching the last one starts a new pager around it. */
+const REACH = 24;
+
+export function MonthPager({ month, height, onChange, drawMonth }: MonthPagerProps): ReactNode {
+  const pager = useRef<PagerView>(null);
+  const [centre, setCentre] = useState(month);
+  if (Math.abs(month - centre) >= REACH) setCentre(month);
+  const first = centre - REACH;
+
+  // For the arrows. After a swipe the pager is on this page already.
+  const showing = useRef(month);
+  useEffect(() => {
+    if (showing.current !== month) pager.current?.setPageWithoutAnimation(month - first);
+    showing.current = month;
+  }, [month, first]);
+
+  return (
+    <PagerView
+      key={centre}
+      ref={pager}
+      testID="month-pager"
+      initialPage={REACH}
+      style={{ height }}
+      onPageSelected={({ nativeEvent }) => {
+        showing.current = first + nativeEvent.position;
+        if (showing.current !== month) onChange(showing.current);
+      }}
+    >
+      {Array.from({ length: 2 * REACH + 1 }, (_, page) => (
+        <View key={page} collapsable={false} aria-hidden={first + page !== month}>
+          {Math.abs(first + page - month) <= 1 && drawMonth(first + page)}
+        </View>
+      ))}
+    </PagerView>
+  );
+}

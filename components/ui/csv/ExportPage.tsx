@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+import { useBook } from '@/context/book';
+import { ALL_TIME, isDay } from '@/domain/day';
+import { isPro } from '@/domain/tiers';
+import { useExportCsv, type ExportRequest } from '@/hooks/data/csv';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useKeptState } from '@/hooks/useKeptState';
+import type { DayRange } from '@/interfaces/records';
+import { AppButton } from '../../button';
+import { MomentField } from '../../field/MomentField';
+import { Card, Section } from '../../layout';
+import { MenuRow } from '../../menu';
+import { Callout } from '../../notice';
+import { Page } from '../../page';
+import { AppText } from '../../text';
+
+/** An end left empty is open. */
+const openEnded = ({ from, to }: DayRange): DayRange => ({
+  from: isDay(from) ? from : ALL_TIME.from,
+  to: isDay(to) ? to : ALL_TIME.to,
+});
+
+export function ExportPage(): ReactNode {
+  const pro = isPro(useBook().settings.proEntitlement);
+  const attempt = useAttempt();
+  const { mutateAsync, isPending } = useExportCsv();
+  const [typed, setTyped] = useKeptState<DayRange>('range', { from: '', to: '' });
+  const range = openEnded(typed);
+  const backwards = range.from > range.to;
+  const exporter = (request: ExportRequest) => ({
+    disabled: isPending,
+    onPress: () => void attempt(mutateAsync(request)),
+  });
+  return (
+    <Page title="Export CSV">
+      <Callout hue="warn" text="A CSV file is not encrypted. Anyone who has it can read it." />
+      <AppText tone="muted">
+        This file lists your subscriptions for any spreadsheet. It leaves out notes, reminders, income,
+        category colours and history; an encrypted backup carries everything.
+      </AppText>
+      <AppButton
+        label="Export subscriptions"
+        glyph="share-outline"
+        {...exporter({ kind: 'subscriptions' })}
+      />
+      <Section title="Advanced export" note={pro ? undefined : 'Part of Pro'}>
+        <Card>
+          <MenuRow
+            glyph="repeat"
+            label="With notes and reminders"
+            detail="Subscriptions, in full"
+            {...exporter({ kind: 'subscriptions-full' })}
+          />
+          <MenuRow glyph="wallet" label="Income" {...exporter({ kind: 'income' })} />
+          <MenuRow glyph="pricetags" label="Categories" {...exporter({ kind: 'categories' })} />
+        </Card>
+        <Card>
+          <MomentField
+            mode="date"
+            label="History from"
+            value={typed.from}
+            onChange={(from) => setTyped({ ...typed, from })}
+          />
+          <MomentField
+            mode="date"
+            label="History to"
+            value={typed.to}
+            onChange={(to) => setTyped({ ...typed, to })}
+            error={backwards ? 'The end cannot be before the start.' : undefined}
+          />
+          <AppText variant="caption" tone="muted">
+            With no dates, it has every past charge.
+          </AppText>
+          <AppButton
+            label="Export history"
+            look="soft"
+            {...exporter({ kind: 'history', range })}
+            disabled={isPending || backwards}
+          />
+        </Card>
+      </Section>
+    </Page>
+  );
+}

@@ -1,0 +1,59 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, useUnistyles } from 'react-native-unistyles';
+import { useBook } from '@/context/book';
+import { COLUMN } from '@/theme/metrics';
+import { GlyphButton } from '../../button/GlyphButton';
+import { Column, Row, Spread } from '../../layout';
+import { AppText } from '../../text';
+import { BigFigure } from '../../text/BigFigure';
+import { TrialsNote } from '../analytics/TrialsNote';
+import { IncomeCards } from './IncomeCards';
+
+export function Headline(): ReactNode {
+  const { overview, money } = useBook();
+  const { theme } = useUnistyles();
+  const { top } = useSafeAreaInsets();
+  return (
+    <LinearGradient colors={[theme.glow, theme.ground]} style={{ paddingTop: top + 8, paddingBottom: 20 }}>
+      <View style={styles.content}>
+        <Spread>
+          <AppText variant="heading" role="heading" aria-level={1}>
+            Dashboard
+          </AppText>
+          <GlyphButton
+            glyph="settings-outline"
+            name="Settings"
+            tone="ink"
+            onPress={() => router.push('/settings')}
+          />
+        </Spread>
+        <Column gap={2} style={styles.totals}>
+          <AppText variant="label" tone="muted" centred>
+            Monthly total, on average
+          </AppText>
+          <BigFigure testID="monthly-total" size={44}>
+            {money(overview.monthly)}
+          </BigFigure>
+          <Row gap={5} wrap style={styles.yearly}>
+            <AppText testID="yearly-total" variant="strong">
+              {money(overview.yearly)}
+            </AppText>
+            <AppText tone="muted">a year</AppText>
+          </Row>
+          <TrialsNote trials={overview.trials} />
+        </Column>
+        <IncomeCards />
+      </View>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { ...COLUMN, gap: 12 },
+  totals: { alignItems: 'center', marginBottom: 8 },
+  yearly: { justifyContent: 'center' },
+});

@@ -1,0 +1,89 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useBook } from '@/context/book';
+import { useViewport } from '@/hooks/useViewport';
+import { Glyph, type GlyphName } from '../../glyph';
+import { Column, Row } from '../../layout';
+import { fills, type Fill } from '../../page/Masthead';
+import { Tappable } from '../../tappable';
+import { AppText } from '../../text';
+
+interface CardProps {
+  label: string;
+  value: string;
+  fill: Fill;
+  glyph: GlyphName;
+  testID: string;
+}
+
+function FigureCard({ label, value, fill, glyph, testID }: CardProps): ReactNode {
+  const { contentWidth, textScale } = useViewport();
+  return (
+    <Tappable
+      aria-label={`${label}, ${value} a month`}
+      onPress={() => router.push('/income')}
+      style={[styles.card, fills[fill]]}
+    >
+      {contentWidth / textScale > 320 && (
+        <View style={styles.tile}>
+          <Glyph name={glyph} tone={fill} />
+        </View>
+      )}
+      <Column gap={0} style={styles.text}>
+        <AppText variant="label" tone="onFill">
+          {label}
+        </AppText>
+        <AppText variant="strong" tone="onFill" testID={testID}>
+          {value}
+        </AppText>
+      </Column>
+    </Tappable>
+  );
+}
+
+export function IncomeCards(): ReactNode {
+  const { overview, money } = useBook();
+  const short = overview.margin < 0;
+  return (
+    <Row wrap>
+      <FigureCard
+        label="Income"
+        value={money(overview.income)}
+        fill="earn"
+        glyph="arrow-down"
+        testID="monthly-income"
+      />
+      <FigureCard
+        label="Margin"
+        value={money(overview.margin)}
+        fill={short ? 'spend' : 'brand'}
+        glyph={short ? 'trending-down' : 'wallet'}
+        testID="margin"
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: {
+    flexGrow: 1,
+    minWidth: '46%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    padding: 14,
+    borderRadius: 28,
+  },
+  tile: {
+    width: 42,
+    height: 42,
+    borderRadius: 14,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: theme.onFill,
+  },
+  text: { flexShrink: 1 },
+}));

@@ -1,0 +1,37 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState } from 'react-native';
+import { useLockStatus, useUnlockWithFace, useUnlockWithPin } from '@/hooks/data/lock';
+import { AppButton } from '../../button';
+import { Column } from '../../layout';
+import { Page } from '../../page';
+import { EraseSheet } from '../settings/EraseSheet';
+import { PinCheck } from './PinCheck';
+
+/** The system refuses a face prompt from the background, where the app may have locked. */
+function onceInFront(act: () => void): (() => void) | undefined {
+  if (AppState.currentState === 'active') return void act();
+  const listener = AppState.addEventListener('change', (state) => {
+    if (state !== 'active') return;
+    listener.remove();
+    act();
+  });
+  return () => listener.remove();
+}
+
+export function LockScreen(): ReactNode {
+  const { faceUnlock } = useLockStatus();
+  const { mutateAsync: tryPin } = useUnlockWithPin();
+  const { mutate: tryFace } = useUnlockWithFace();
+  const [forgotten, setForgotten] = useState(false);
+  useEffect(() => (faceUnlock ? onceInFront(() => tryFace()) : undefined), [faceUnlock, tryFace]);
+  return (
+    <Page title="Locked" onBack={null}>
+      <PinCheck prompt="Enter your PIN" check={tryPin} />
+      <Column gap={0}>
+        {faceUnlock && <AppButton label="Use face unlock" glyph="scan" look="bare" onPress={tryFace} />}
+        <AppButton label="Forgot your PIN?" look="bare" onPress={() => setForgotten(true)} />
+      </Column>
+      {forgotten && <EraseSheet lead="A PIN cannot be reset. " onClose={() => setForgotten(false)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,98 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { StyleSheet } from 'react-native-unistyles';
+import { PIN_LENGTH } from '@/constants/limits';
+import { isPin } from '@/domain/lockRules';
+import { useAttempt } from '@/hooks/useAttempt';
+import { RADIUS } from '@/theme/metrics';
+import { Glyph } from '../../glyph';
+import { Column, Row } from '../../layout';
+import { Tappable, type TappableProps } from '../../tappable';
+import { AppText } from '../../text';
+
+interface Props {
+  prompt: string;
+  hint?: string;
+  problem?: string;
+  blocked?: boolean;
+  /** Resolves to false to shake the dots. */
+  onSubmit: (pin: string) => Promise<boolean>;
+}
+
+const Key = (props: TappableProps): ReactNode => <Tappable {...props} style={styles.key} />;
+
+export function PinPad({ prompt, hint = ' ', problem, blocked, onSubmit }: Props): ReactNode {
+  const attempt = useAttempt();
+  const [pin, setPin] = useState('');
+  const offset = useSharedValue(0);
+  const shake = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+
+  async function submit(): Promise<void> {
+    setPin('');
+    if (!(await onSubmit(pin)))
+      offset.set(withSequence(...[-10, 10, -6, 0].map((to) => withTiming(to, { duration: 60 }))));
+  }
+
+  const digit = (value: string): ReactNode => (
+    <Key
+      key={value}
+      disabled={blocked}
+      onPress={() => setPin((typed) => (typed + value).slice(0, PIN_LENGTH.longest))}
+    >
+      <AppText variant="title">{value}</AppText>
+    </Key>
+  );
+
+  return (
+    <Column style={styles.pad}>
+      <AppText variant="heading" role="heading" aria-level={2} centred>
+        {prompt}
+      </AppText>
+      <AppText variant="label" tone={problem ? 'spendInk' : 'muted'} aria-live="polite" centred>
+        {problem ?? hint}
+      </AppText>
+      <Animated.View style={shake}>
+        <Row accessible role="img" aria-label={`${pin.length} digits entered`} style={styles.dots}>
+          {Array.from({ length: Math.max(pin.length, PIN_LENGTH.shortest) }, (_, at) => (
+            <View key={at} style={[styles.dot, at < pin.length && styles.filled]} />
+          ))}
+        </Row>
+      </Animated.View>
+      {['123', '456', '789'].map((row) => (
+        <Row key={row}>{[...row].map(digit)}</Row>
+      ))}
+      <Row>
+        <Key aria-label="Delete digit" disabled={pin === ''} onPress={() => setPin(pin.slice(0, -1))}>
+          <Glyph name="backspace-outline" tone="ink" size={26} />
+        </Key>
+        {digit('0')}
+        <Key disabled={blocked || !isPin(pin)} onPress={() => attempt(submit())}>
+          <AppText variant="heading" tone="brandInk">
+            OK
+          </AppText>
+        </Key>
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  pad: { width: '100%', maxWidth: 340, alignSelf: 'center' },
+  dots: { justifyContent: 'center', marginBottom: 12 },
+  dot: { width: 18, height: 18, borderRadius: 9, borderWidth: 2, borderColor: theme.control },
+  filled: { backgroundColor: theme.brandInk, borderColor: theme.brandInk },
+  key: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.card,
+  },
+}));

@@ -1,0 +1,72 @@
+import { use, type ReactNode } from 'react';
+import { useBook } from '@/context/book';
+import { OfferUpgrade } from '@/context/screen';
+import { FREE, isPro } from '@/domain/tiers';
+import { billingControls, useRestorePurchases } from '@/hooks/data/pro';
+import { tell, useAttempt, warn } from '@/hooks/useAttempt';
+import { PLAN_NAMES } from '@/utils/labels';
+import { AppButton } from '../../button';
+import { Card, Row, Section } from '../../layout';
+import { MenuRow } from '../../menu';
+import { AppText } from '../../text';
+
+const STORE_STATES = {
+  'Lapse Pro': { entitlement: 'none' },
+  'Grant Pro': { entitlement: 'lifetime' },
+  'Slow store': { delayMs: 3000 },
+  'Failing store': { failing: true },
+  'Normal store': { delayMs: 0, failing: false },
+} as const;
+
+function DevelopmentStore(): ReactNode {
+  return (
+    <Card>
+      <AppText variant="caption" tone="muted">
+        Development build: set the local store, then use Restore purchases.
+      </AppText>
+      <Row wrap gap={8}>
+        {Object.entries(STORE_STATES).map(([label, state]) => (
+          <AppButton
+            key={label}
+            compact
+            look="soft"
+            label={label}
+            onPress={() => billingControls?.change(state)}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+export function ProSettings(): ReactNode {
+  const { settings, subscriptions } = useBook();
+  const offerUpgrade = use(OfferUpgrade);
+  const attempt = useAttempt();
+  const { mutateAsync: restore, isPending } = useRestorePurchases();
+  const status = isPro(settings.proEntitlement)
+    ? `Pro, ${PLAN_NAMES[settings.proEntitlement]}`
+    : `Free · ${subscriptions.length} of ${FREE.subscriptions} subscriptions`;
+
+  async function restoreAndReport(): Promise<void> {
+    const change = await restore();
+    if (isPro(change.settings!.proEntitlement)) tell('Pro is restored.');
+    else warn('The store has no purchase to restore.');
+  }
+
+  return (
+    <Section title="Pro">
+      <Card>
+        <MenuRow glyph="star" label="Pro status" detail={status} onPress={() => offerUpgrade()} />
+        <MenuRow
+          glyph="receipt"
+          label="Restore purchases"
+          detail={isPending ? 'Asking the store…' : undefined}
+          disabled={isPending}
+          onPress={() => attempt(restoreAndReport())}
+        />
+      </Card>
+      {__DEV__ && billingControls && <DevelopmentStore />}
+    </Section>
+  );
+}

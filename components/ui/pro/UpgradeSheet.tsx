@@ -1,0 +1,79 @@
+import { useState, type ReactNode } from 'react';
+import { useBook } from '@/context/book';
+import { isPro, PRO } from '@/domain/tiers';
+import { useBuyPro, useOffer } from '@/hooks/data/pro';
+import type { ProductId } from '@/interfaces/platform';
+import { messageOf, PLAN_NAMES } from '@/utils/labels';
+import { AppButton } from '../../button';
+import { Glyph } from '../../glyph';
+import { Card, Column, Row } from '../../layout';
+import { MenuRow } from '../../menu';
+import { Callout } from '../../notice';
+import { Waiting } from '../../notice/Message';
+import { Sheet } from '../../sheet';
+import { AppText } from '../../text';
+
+const BENEFITS = [
+  'Unlimited subscriptions and categories',
+  `Up to ${PRO.reminders} reminders for each subscription`,
+  'CSV import and advanced export',
+];
+
+export function UpgradeSheet({ reason, onClose }: { reason?: string; onClose: () => void }): ReactNode {
+  const { proEntitlement } = useBook().settings;
+  const offer = useOffer();
+  const purchase = useBuyPro();
+  const [chosen, setChosen] = useState<ProductId>('annual');
+  const problem = purchase.error ?? offer.error;
+
+  if (isPro(proEntitlement)) {
+    return (
+      <Sheet title="You have Pro" onClose={onClose}>
+        <Callout hue="earn" text={`Pro is unlocked (${PLAN_NAMES[proEntitlement]}). Thank you.`} />
+        <AppButton label="Done" onPress={onClose} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title="Upgrade to Pro" onClose={onClose}>
+      {reason && <AppText tone="muted">{reason}</AppText>}
+      <Column gap={6}>
+        {BENEFITS.map((benefit) => (
+          <Row key={benefit} gap={8}>
+            <Glyph name="checkmark" tone="earnInk" size={18} />
+            <AppText variant="label">{benefit}</AppText>
+          </Row>
+        ))}
+      </Column>
+      {offer.isPending && <Waiting />}
+      {offer.data && (
+        <>
+          <Card role="radiogroup" aria-label="Plan">
+            {offer.data.products.map(({ id, price, trialDays }) => (
+              <MenuRow
+                key={id}
+                role="radio"
+                aria-checked={id === chosen}
+                label={PLAN_NAMES[id]}
+                detail={trialDays ? `${price} · ${trialDays}-day free trial` : price}
+                onPress={() => setChosen(id)}
+              >
+                <Glyph name={id === chosen ? 'radio-button-on' : 'radio-button-off'} size={26} />
+              </MenuRow>
+            ))}
+          </Card>
+          <AppText variant="caption" tone="muted">
+            {offer.data.terms}
+          </AppText>
+        </>
+      )}
+      {problem && <Callout hue="spend" text={messageOf(problem)} />}
+      <AppButton
+        label="Buy"
+        busy={purchase.isPending}
+        disabled={!offer.data}
+        onPress={() => purchase.mutate(chosen)}
+      />
+    </Sheet>
+  );
+}

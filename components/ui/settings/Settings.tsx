@@ -1,0 +1,107 @@
+import { router } from 'expo-router';
+import { use, useState, type ReactNode } from 'react';
+import { useBook } from '@/context/book';
+import { OfferUpgrade } from '@/context/screen';
+import { isPro } from '@/domain/tiers';
+import { useSaveReminderSettings } from '@/hooks/data/settings';
+import { useAttempt } from '@/hooks/useAttempt';
+import { MomentField } from '../../field/MomentField';
+import { Card, Section } from '../../layout';
+import { MenuRow } from '../../menu';
+import { Page } from '../../page';
+import { ToggleRow } from '../../toggle';
+import { lastBackupLabel } from '../backup/lastBackupLabel';
+import { LockSettings } from '../lock/LockSettings';
+import { ProSettings } from '../pro/ProSettings';
+import { NAMES_SWITCH, ReminderBanner } from '../reminders/ReminderBanner';
+import { EraseSheet } from './EraseSheet';
+
+function ReminderSettings(): ReactNode {
+  const { settings } = useBook();
+  const attempt = useAttempt();
+  const { mutateAsync: save } = useSaveReminderSettings();
+  // Held here as well, or the field would jump back while each change is being stored.
+  const [time, setTime] = useState(settings.reminderTime);
+
+  async function changeTime(reminderTime: string): Promise<void> {
+    setTime(reminderTime);
+    if (reminderTime && !(await attempt(save({ reminderTime })))) setTime(settings.reminderTime);
+  }
+
+  return (
+    <Section title="Reminders">
+      <ReminderBanner />
+      <Card>
+        <MomentField
+          mode="time"
+          label="Reminder time"
+          value={time}
+          onChange={changeTime}
+          error={time ? undefined : 'Enter a time.'}
+        />
+        <ToggleRow
+          {...NAMES_SWITCH}
+          glyph="notifications"
+          value={settings.namesInReminders}
+          onChange={(namesInReminders) => attempt(save({ namesInReminders }))}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+function DataSettings(): ReactNode {
+  const { settings } = useBook();
+  const offerUpgrade = use(OfferUpgrade);
+  const [erasing, setErasing] = useState(false);
+  const pro = isPro(settings.proEntitlement);
+  return (
+    <Section title="Data">
+      <Card>
+        <MenuRow
+          glyph="shield-checkmark"
+          label="Your data"
+          detail="Encrypted, and only on this device"
+          onPress={() => router.push('/settings/data')}
+        />
+        <MenuRow
+          glyph="save"
+          label="Make a backup"
+          detail={`Last: ${lastBackupLabel(settings.lastBackupAt)}`}
+          onPress={() => router.push('/settings/backup')}
+        />
+        <MenuRow glyph="refresh" label="Restore a backup" onPress={() => router.push('/settings/restore')} />
+        <MenuRow glyph="share" label="Export CSV" onPress={() => router.push('/settings/export')} />
+        <MenuRow
+          glyph="download"
+          label="Import CSV"
+          detail={pro ? undefined : 'Pro'}
+          onPress={() => (pro ? router.push('/settings/import') : offerUpgrade('Import is part of Pro.'))}
+        />
+        <MenuRow glyph="trash" hue="spend" label="Erase all data" onPress={() => setErasing(true)} />
+      </Card>
+      {erasing && <EraseSheet onClose={() => setErasing(false)} />}
+    </Section>
+  );
+}
+
+export function Settings(): ReactNode {
+  const { settings } = useBook();
+  return (
+    <Page title="Settings">
+      <Card>
+        <MenuRow
+          glyph="cash"
+          label="Currency"
+          detail={settings.currency}
+          onPress={() => router.push('/settings/currency')}
+        />
+        <MenuRow glyph="pricetags" label="Categories" onPress={() => router.push('/categories')} />
+      </Card>
+      <ReminderSettings />
+      <LockSettings />
+      <ProSettings />
+      <DataSettings />
+    </Page>
+  );
+}

@@ -1,0 +1,66 @@
+import { useState, type ReactNode } from 'react';
+import { isCurrency } from '@/domain/currency';
+import { useFinishFirstRun } from '@/hooks/data/settings';
+import { useAttempt } from '@/hooks/useAttempt';
+import { deviceCurrency } from '@/platform/locale';
+import { AppButton } from '../../button';
+import { Section } from '../../layout';
+import { Page } from '../../page';
+import { Hero } from '../../page/Hero';
+import { AppText } from '../../text';
+import { RestoreFlow } from '../backup/RestoreFlow';
+import { PinSetup } from '../lock/PinSetup';
+import { CurrencyPicker } from '../settings/CurrencyPicker';
+
+function suggestedCurrency(): string {
+  const code = deviceCurrency();
+  return code && isCurrency(code) ? code : 'USD';
+}
+
+export function FirstRun(): ReactNode {
+  const attempt = useAttempt();
+  const { mutateAsync: finishWith, isPending } = useFinishFirstRun();
+  const [step, setStep] = useState<'currency' | 'pin' | 'restore'>('currency');
+  const [currency, setCurrency] = useState(suggestedCurrency);
+  const finish = (): void => void attempt(finishWith(currency));
+  const back = (): void => setStep('currency');
+
+  if (step === 'restore') return <RestoreFlow onBack={back} />;
+  if (step === 'pin') {
+    return (
+      <Page
+        title="Add a lock?"
+        onBack={back}
+        footer={<AppButton label="Skip" look="soft" busy={isPending} onPress={finish} />}
+      >
+        <PinSetup onDone={finish} />
+      </Page>
+    );
+  }
+  return (
+    <CurrencyPicker
+      title="Welcome"
+      onBack={null}
+      value={currency}
+      onChange={setCurrency}
+      top={
+        <Hero>
+          <AppText variant="title" tone="onFill" centred>
+            See exactly where your money goes
+          </AppText>
+          <AppText variant="label" tone="onFill" centred>
+            No account, no cloud, no tracking. Everything stays on this device, encrypted.
+          </AppText>
+        </Hero>
+      }
+      footer={
+        <>
+          <AppButton label="Continue" onPress={() => setStep('pin')} />
+          <AppButton compact label="Restore a backup" look="bare" onPress={() => setStep('restore')} />
+        </>
+      }
+    >
+      <Section title={`Your currency: ${currency}`} note="One for the whole app. You can change it later." />
+    </CurrencyPicker>
+  );
+}

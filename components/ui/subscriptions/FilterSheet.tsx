@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { UNCATEGORISED } from '@/constants/palette';
+import { useBook } from '@/context/book';
+import type { ListOptions } from '@/domain/listing';
+import { NEED_OPTIONS } from '@/utils/labels';
+import { AppButton } from '../../button';
+import { Chip } from '../../chip';
+import { Row } from '../../layout';
+import { Segments } from '../../segments';
+import { Sheet } from '../../sheet';
+import { AppText } from '../../text';
+
+export const NO_FILTERS: Pick<ListOptions, 'need' | 'categories'> = { need: 'all', categories: [] };
+
+const SORTS = [
+  { value: 'date', label: 'Next date' },
+  { value: 'amount', label: 'Amount' },
+  { value: 'name', label: 'Name' },
+] as const;
+
+interface Props {
+  options: ListOptions;
+  onChange: (changes: Partial<ListOptions>) => void;
+  onClose: () => void;
+}
+
+export function FilterSheet({ options, onChange, onClose }: Props): ReactNode {
+  const { categories } = useBook();
+  const chosen = options.categories;
+  return (
+    <Sheet title="Sort and filter" onClose={onClose}>
+      <AppText variant="strong">Sort by</AppText>
+      <Segments name="Sort by" options={SORTS} value={options.sort} onChange={(sort) => onChange({ sort })} />
+      <AppText variant="strong">Show</AppText>
+      <Segments
+        name="Show"
+        options={NEED_OPTIONS}
+        value={options.need}
+        onChange={(need) => onChange({ need })}
+      />
+      <AppText variant="strong">Categories</AppText>
+      <Row wrap gap={8}>
+        {[...categories, UNCATEGORISED].map(({ id, name, colour }) => (
+          <Chip
+            key={id}
+            label={name}
+            colour={colour}
+            checked={chosen.includes(id)}
+            onPress={() =>
+              onChange({
+                categories: chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id],
+              })
+            }
+          />
+        ))}
+      </Row>
+      <AppButton label="Done" onPress={onClose} />
+      <AppButton label="Reset" look="soft" onPress={() => onChange({ ...NO_FILTERS, sort: 'date' })} />
+    </Sheet>
+  );
+}

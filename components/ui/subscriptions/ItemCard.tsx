@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { StyleSheet } from 'react-native-unistyles';
+import { useViewport } from '@/hooks/useViewport';
+import { tintOf } from '@/theme/colours';
+import { RADIUS } from '@/theme/metrics';
+import { Dot } from '../../chip/Dot';
+import { Column, Row, Spread } from '../../layout';
+import { Tappable, type TappableProps } from '../../tappable';
+import { AppText, type Tone } from '../../text';
+
+export interface ItemCardProps extends TappableProps {
+  name: string;
+  colour: string;
+  detail: string;
+  amount: string;
+  amountTone?: Tone;
+  when: string;
+  whenTone?: Tone;
+  /** Takes the place of the tile. */
+  lead?: ReactNode;
+}
+
+/** The row that every list of subscriptions, charges and income is made of. */
+export function ItemCard({
+  name,
+  colour,
+  detail,
+  amount,
+  amountTone,
+  when,
+  whenTone = 'muted',
+  lead,
+  ...rest
+}: ItemCardProps): ReactNode {
+  const { cramped } = useViewport();
+  const tile = !cramped && (
+    <View aria-hidden style={[styles.tile, { backgroundColor: tintOf(colour) }]}>
+      <AppText variant="heading">{[...name][0]!.toUpperCase()}</AppText>
+    </View>
+  );
+  return (
+    <Tappable
+      aria-label={[name, amount, detail, when].filter(Boolean).join(', ')}
+      {...rest}
+      style={styles.card}
+    >
+      {lead ?? tile}
+      <Column gap={4} grow>
+        <Spread>
+          <AppText>{name}</AppText>
+          <AppText variant="strong" tone={amountTone}>
+            {amount}
+          </AppText>
+        </Spread>
+        <Spread>
+          <Row gap={6} style={styles.detail}>
+            <Dot colour={colour} size={8} />
+            <AppText variant="caption" tone="muted">
+              {detail}
+            </AppText>
+          </Row>
+          <AppText variant="caption" tone={whenTone}>
+            {when}
+          </AppText>
+        </Spread>
+      </Column>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create((theme) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 12,
+    paddingRight: 16,
+    borderRadius: RADIUS.card,
+    backgroundColor: theme.card,
+  },
+  tile: {
+    width: 52,
+    height: 52,
+    borderRadius: RADIUS.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  detail: { maxWidth: '100%' },
+}));

@@ -1,0 +1,45 @@
+import { useMutation, useQuery, useQueryClient, skipToken } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import type { Book } from '@/context/book';
+import { askForReminders, syncReminders, type ReminderStatus } from '@/services/reminders';
+import { observable } from '@/services/observable';
+import { vault } from '@/services/vault';
+import { useObserved } from '../useObserved';
+
+const KEY = ['reminders'];
+/** Long enough for the screen to paint after a save. */
+const AFTER_PAINT_MS = 150;
+const permissionRequests = observable(0);
+
+export const useReminderStatus = (): ReminderStatus | undefined =>
+  useQuery<ReminderStatus>({ queryKey: KEY, queryFn: skipToken, gcTime: Infinity }).data;
+
+export const useAskForReminders = () =>
+  useMutation({
+    mutationFn: askForReminders,
+    onSettled: () => permissionRequests.set(permissionRequests.get() + 1),
+  });
+
+/** Plans again after unlock, after any change, each new day and on every return to the foreground. */
+export function useReminderSync(book: Book | null): void {
+  const client = useQueryClient();
+  const requests = useObserved(permissionRequests);
+  const [subscriptions, settings, today] = [book?.subscriptions, book?.settings, book?.today];
+  useReminderStatus();
+
+  useEffect(() => {
+    if (!subscriptions || !settings) return;
+    const sync = async (): Promise<void> => {
+      const status = await syncReminders({ subscriptions, settings });
+      if (vault.get().phase === 'open') client.setQueryData(KEY, status);
+    };
+    const timer = setTimeout(sync, AFTER_PAINT_MS);
+    // Leaving counts too: the timer may not get to run in the background.
+    const listener = AppState.addEventListener('change', sync);
+    return () => {
+      clearTimeout(timer);
+      listener.remove();
+    };
+  }, [client, subscriptions, settings, today, requests]);
+}

@@ -1,0 +1,18 @@
+import { useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { localDay } from '@/domain/day';
+import type { Day } from '@/interfaces/records';
+
+// Polled, not timed for midnight, so that a change of clock or time zone is noticed too.
+const POLL_MS = 5000;
+
+function subscribe(check: () => void): () => void {
+  const timer = setInterval(check, POLL_MS);
+  const foreground = AppState.addEventListener('change', check);
+  return () => {
+    clearInterval(timer);
+    foreground.remove();
+  };
+}
+
+export const useToday = (): Day => useSyncExternalStore(subscribe, () => localDay(new Date()));

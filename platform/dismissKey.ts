@@ -1,0 +1,10 @@
+import { BackHandler } from 'react-native';
+
+/** Takes over Android's Back button. Returns a way to stop. */
+export function onDismissKey(dismiss: () => void): () => void {
+  const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+    dismiss();
+    return true;
+  });
+  return () => listener.remove();
+}
