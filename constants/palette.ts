@@ -2,16 +2,16 @@
 export const PALETTE = [
   { name: 'Violet', colour: '#8B5CF6' },
   { name: 'Blue', colour: '#1F8BEB' },
-  { name: 'Orange', colour: '#E8620C' },
+  { name: 'Orange', colour: '#E35D08' },
   { name: 'Green', colour: '#1E9E50' },
-  { name: 'Gold', colour: '#B5830A' },
-  { name: 'Teal', colour: '#0B9A9A' },
+  { name: 'Gold', colour: '#AF7E07' },
+  { name: 'Teal', colour: '#089494' },
   { name: 'Pink', colour: '#E2569B' },
   { name: 'Red', colour: '#DC2F3C' },
   { name: 'Olive', colour: '#6F7D14' },
   { name: 'Magenta', colour: '#C22FC9' },
   { name: 'Brown', colour: '#9E654B' },
-  { name: 'Steel', colour: '#4A70A8' },
+  { name: 'Steel', colour: '#38749F' },
 ] as const;
 
 /** Stands for "no category" wherever a row needs an id, a name and a colour. */

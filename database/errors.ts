@@ -22,8 +22,8 @@ export class StorageError extends UserError {
 export function asStorageError(error: unknown): StorageError {
   const text = String(error);
   if (/disk is full|disk I\/O error/.test(text)) return new StorageError('full');
-  // SQLCipher reports a page that fails authentication as a bare logic error.
-  if (/not a database|malformed|SQL logic error/.test(text)) return new StorageError('damaged');
+  // SQLCipher reports a page that fails authentication as a bare logic error, and every page after it as a lack of memory.
+  if (/not a database|malformed|SQL logic error|out of memory/.test(text)) return new StorageError('damaged');
   return new StorageError('failed');
 }
 

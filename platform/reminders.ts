@@ -20,9 +20,10 @@ const createChannel = (): Promise<unknown> =>
   });
 
 async function getPermission(): Promise<ReminderPermission> {
-  // Android says "denied" before the first prompt too.
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  return granted ? 'granted' : canAskAgain ? 'unasked' : 'denied';
+  // Android's status is "denied" before the first prompt too, and `granted` ignores the switch in its settings.
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  return canAskAgain && !granted ? 'unasked' : 'denied';
 }
 
 export const reminders: Reminders = {

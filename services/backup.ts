@@ -106,7 +106,7 @@ async function withBackup<Result>(
       throw refusal('This backup is from a newer version of the app. Update the app first.');
     // Encryption makes these look alike.
     if (hasFault(error, 'damaged'))
-      throw refusal('The passphrase is wrong, or the file is cut off or not a backup.');
+      throw refusal('The passphrase is wrong, or the file is damaged, cut off or not a backup.');
     throw error;
   }
 }

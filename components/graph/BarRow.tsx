@@ -6,6 +6,7 @@ import { Dot } from '../chip/Dot';
 import { Spread } from '../layout';
 import { Tappable } from '../tappable';
 import { AppText } from '../text';
+import { Amount } from '../text/Amount';
 import { Bar } from './Bar';
 
 interface Props {
@@ -29,7 +30,7 @@ export function BarRow({ name, colour, amount, details, length, onPress, testID 
           <Dot colour={colour} />
           <AppText variant="label">{name}</AppText>
         </View>
-        <AppText variant="heading">{amount}</AppText>
+        <Amount variant="heading">{amount}</Amount>
       </Spread>
       {length !== undefined && <Bar length={length} colour={colour} />}
       {details.length > 0 && (

@@ -1,7 +1,7 @@
 import { useId, type ReactNode } from 'react';
 import Svg, { Defs, G, Line, Path, Pattern, Rect } from 'react-native-svg';
 import { useUnistyles } from 'react-native-unistyles';
-import { PLOT_HEIGHT, type ColumnGeometry } from './columnGeometry';
+import { PLOT_HEIGHT, type ColumnGeometry, type ValueAxis } from './columnGeometry';
 
 interface Props {
   geometry: ColumnGeometry;
@@ -10,7 +10,9 @@ interface Props {
   headroom: number;
   /** Where the forecast starts. */
   forecastX: number;
-  showsIncome: boolean;
+  axis: ValueAxis;
+  /** 0 draws no line. */
+  income: number;
   colourOf: (key: string) => string;
 }
 
@@ -20,7 +22,8 @@ export function ColumnPlot({
   width,
   headroom,
   forecastX,
-  showsIncome,
+  axis,
+  income,
   colourOf,
 }: Props): ReactNode {
   const { theme } = useUnistyles();
@@ -34,8 +37,14 @@ export function ColumnPlot({
       </Defs>
       <Rect x={forecastX} width={width - forecastX} height={headroom + PLOT_HEIGHT} fill={theme.card} />
       <G transform={`translate(0 ${headroom})`}>
-        {geometry.ticks.map(({ value, y }) => (
-          <Line key={value} x2={width} y1={y} y2={y} stroke={value === 0 ? theme.control : theme.line} />
+        {axis.ticks.map((value) => (
+          <Line
+            key={value}
+            x2={width}
+            y1={axis.yOf(value)}
+            y2={axis.yOf(value)}
+            stroke={value === 0 ? theme.control : theme.line}
+          />
         ))}
         {geometry.stacks.map(({ key, path }) => (
           <Path key={key} testID="timeline-stack" d={path} fill={colourOf(key)} />
@@ -43,13 +52,13 @@ export function ColumnPlot({
         <Path d={geometry.forecast} fill={`url(#${hatch})`} />
         <Path d={geometry.seams} stroke={theme.ground} />
         <Path d={geometry.trials} fill={theme.warnTint} stroke={theme.warnInk} strokeDasharray="3 2" />
-        {showsIncome && (
+        {income > 0 && (
           <Line
             testID="income-line"
             x1={forecastX}
             x2={width}
-            y1={geometry.incomeY}
-            y2={geometry.incomeY}
+            y1={axis.yOf(income)}
+            y2={axis.yOf(income)}
             stroke={theme.earnInk}
             strokeWidth={2.5}
           />

@@ -12,7 +12,7 @@ import { FIGURE_WIDTH } from '@/theme/type';
 import { monthAndYear, shortMonth } from '@/utils/dates';
 import { Tappable } from '../tappable';
 import { AppText } from '../text';
-import { columnGeometry, PLOT_HEIGHT } from './columnGeometry';
+import { columnGeometry, PLOT_HEIGHT, valueAxis } from './columnGeometry';
 import { ColumnPlot } from './ColumnPlot';
 
 interface Props {
@@ -39,9 +39,13 @@ export function Timeline({ months, income, onSelect }: Props): ReactNode {
     `+${money.bare(trialEnding)}`,
     shortMonth(month),
   ]);
-  const slotWidth = Math.max(TOUCH, widthOf(figures) + 2);
-  const geometry = columnGeometry({ months, current, slotWidth, income, minorPerUnit: money.minorPerUnit });
-  const axisWidth = widthOf(geometry.ticks.map(({ value }) => money.tick(value))) + 10;
+  const axis = valueAxis(months, Math.max(income, money.minorPerUnit));
+  const axisWidth = widthOf(axis.ticks.map(money.tick)) + 10;
+  // A whole number of columns fills the view, so that no label is cut at its edge.
+  const plotWidth = contentWidth - axisWidth;
+  const slotsInView = Math.max(1, Math.floor(plotWidth / Math.max(TOUCH, widthOf(figures))));
+  const slotWidth = plotWidth / slotsInView;
+  const geometry = columnGeometry(months, current, slotWidth, axis);
   const line = AXIS_LINE * textScale;
   const headroom = line + 14;
 
@@ -58,25 +62,26 @@ export function Timeline({ months, income, onSelect }: Props): ReactNode {
   }
 
   function showThisMonth(): void {
-    const slotsBefore = Math.floor(((contentWidth - axisWidth) / slotWidth - 1) / 2);
-    scroller.current?.scrollTo({ x: (current - Math.max(slotsBefore, 0)) * slotWidth, animated: false });
+    const slotsBefore = Math.floor((slotsInView - 1) / 2);
+    scroller.current?.scrollTo({ x: (current - slotsBefore) * slotWidth, animated: false });
   }
 
   return (
     <View style={styles.chart}>
       <View aria-hidden style={{ width: axisWidth }}>
-        {geometry.ticks.map(({ value, y }) => (
+        {axis.ticks.map((value) => (
           <AppText
             key={value}
             variant="axis"
             tone="muted"
-            style={[styles.tick, { top: headroom + y - line / 2 }]}
+            style={[styles.tick, { top: headroom + axis.yOf(value) - line / 2 }]}
           >
             {money.tick(value)}
           </AppText>
         ))}
       </View>
       <ScrollView
+        testID="timeline"
         ref={scroller}
         horizontal
         snapToInterval={slotWidth}
@@ -89,7 +94,8 @@ export function Timeline({ months, income, onSelect }: Props): ReactNode {
             width={slotWidth * months.length}
             headroom={headroom}
             forecastX={current * slotWidth}
-            showsIncome={income > 0}
+            axis={axis}
+            income={income}
             colourOf={(key) => categoryOf(key).colour}
           />
           <AppText
@@ -112,14 +118,12 @@ export function Timeline({ months, income, onSelect }: Props): ReactNode {
             <AppText variant="axis" tone={index === current ? 'brandInk' : 'muted'}>
               {shortMonth(totals.month)}
             </AppText>
+            <AppText variant="axis" tone="muted">
+              {Math.floor(totals.month / 12)}
+            </AppText>
             <AppText variant="axis">{totals.total > 0 ? money.bare(totals.total) : '–'}</AppText>
             {totals.trialEnding > 0 && (
               <AppText variant="axis" tone="warnInk">{`+${money.bare(totals.trialEnding)}`}</AppText>
-            )}
-            {(index === 0 || totals.month % 12 === 0) && (
-              <AppText variant="axis" tone="muted">
-                {monthKey(totals.month).slice(0, 4)}
-              </AppText>
             )}
           </Tappable>
         ))}

@@ -1,4 +1,4 @@
-import { scaleLinear } from 'd3-scale';
+import { scaleLinear, type ScaleLinear } from 'd3-scale';
 import type { MonthTotals } from '@/domain/months';
 import { stackOrder } from '@/domain/timeline';
 import type { Minor } from '@/interfaces/records';
@@ -10,7 +10,6 @@ const TICKS = 4;
 const THINNEST = 2;
 
 export interface ColumnGeometry {
-  ticks: { value: Minor; y: number }[];
   /** One path for each category, across all months. */
   stacks: { key: string; path: string }[];
   /** The lines between segments, which keep neighbours of one colour apart. */
@@ -18,15 +17,18 @@ export interface ColumnGeometry {
   /** The whole columns from the current month on. */
   forecast: string;
   trials: string;
-  incomeY: number;
 }
 
-interface Input {
-  months: readonly MonthTotals[];
-  current: number;
-  slotWidth: number;
-  income: Minor;
-  minorPerUnit: number;
+export interface ValueAxis {
+  yOf: ScaleLinear<number, number>;
+  ticks: Minor[];
+}
+
+/** An axis with round ticks that reaches every column, and at least `floor`. */
+export function valueAxis(months: readonly MonthTotals[], floor: Minor): ValueAxis {
+  const tallest = Math.max(floor, ...months.map(({ total, trialEnding }) => total + trialEnding));
+  const yOf = scaleLinear([0, tallest], [PLOT_HEIGHT, 0]).nice(TICKS);
+  return { yOf, ticks: yOf.ticks(TICKS).filter(Number.isInteger) };
 }
 
 function segmentHeights(amounts: number[], columnHeight: number): number[] {
@@ -38,15 +40,14 @@ function segmentHeights(amounts: number[], columnHeight: number): number[] {
   return raised.map((height) => height * shrink);
 }
 
-export function columnGeometry({ months, current, slotWidth, income, minorPerUnit }: Input): ColumnGeometry {
-  const tallest = Math.max(
-    income,
-    minorPerUnit,
-    ...months.map(({ total, trialEnding }) => total + trialEnding),
-  );
-  const scale = scaleLinear([0, tallest], [PLOT_HEIGHT, 0]).nice(TICKS);
+export function columnGeometry(
+  months: readonly MonthTotals[],
+  current: number,
+  slotWidth: number,
+  { yOf }: ValueAxis,
+): ColumnGeometry {
   const heightOf = (amount: Minor): number =>
-    amount > 0 ? Math.max(PLOT_HEIGHT - scale(amount), THINNEST) : 0;
+    amount > 0 ? Math.max(PLOT_HEIGHT - yOf(amount), THINNEST) : 0;
   const order = stackOrder(months);
   const paths = new Map(order.map((key) => [key, '']));
   const drawn = { seams: '', forecast: '', trials: '' };
@@ -69,13 +70,5 @@ export function columnGeometry({ months, current, slotWidth, income, minorPerUni
     if (trialEnding > 0) drawn.trials += box(bottom, heightOf(trialEnding));
   });
 
-  return {
-    ...drawn,
-    ticks: scale
-      .ticks(TICKS)
-      .filter(Number.isInteger)
-      .map((value) => ({ value, y: scale(value) })),
-    stacks: [...paths].map(([key, path]) => ({ key, path })),
-    incomeY: scale(income),
-  };
+  return { ...drawn, stacks: [...paths].map(([key, path]) => ({ key, path })) };
 }

@@ -3,6 +3,7 @@ import { View, type ViewProps } from 'react-native';
 import { StyleSheet } from 'react-native-unistyles';
 import { RADIUS } from '@/theme/metrics';
 import { AppText, type Tone } from '../text';
+import { Amount } from '../text/Amount';
 
 interface BoxProps extends ViewProps {
   gap?: number;
@@ -72,9 +73,9 @@ export function Fact({
       <AppText variant="label" tone="muted">
         {label}
       </AppText>
-      <AppText variant="strong" tone={tone} testID={testID}>
+      <Amount tone={tone} testID={testID}>
         {value}
-      </AppText>
+      </Amount>
     </Spread>
   );
 }

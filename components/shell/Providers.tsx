@@ -8,6 +8,7 @@ import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { enableScreens } from 'react-native-screens';
@@ -16,7 +17,7 @@ import { Toasts } from '../notice/Toasts';
 
 void SplashScreen.preventAutoHideAsync();
 // Off by default in a browser, where hidden tabs would then stay focusable.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 export function Providers({ children }: { children: ReactNode }): ReactNode {
   const [loaded, error] = useFonts({ Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font });

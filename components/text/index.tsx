@@ -10,24 +10,10 @@ interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   tone?: Tone;
   centred?: boolean;
-  /** For figures: every digit the same width. */
-  tabular?: boolean;
 }
 
-export function AppText({
-  variant = 'body',
-  tone = 'ink',
-  centred,
-  tabular,
-  style,
-  ...rest
-}: Props): ReactNode {
-  return (
-    <Text
-      {...rest}
-      style={[styles[variant], styles[tone], centred && styles.centred, tabular && styles.tabular, style]}
-    />
-  );
+export function AppText({ variant = 'body', tone = 'ink', centred, style, ...rest }: Props): ReactNode {
+  return <Text {...rest} style={[styles[variant], styles[tone], centred && styles.centred, style]} />;
 }
 
 const styles = StyleSheet.create((theme) => ({
@@ -46,5 +32,4 @@ const styles = StyleSheet.create((theme) => ({
   earnInk: { color: theme.earnInk },
   warnInk: { color: theme.warnInk },
   centred: { textAlign: 'center' },
-  tabular: { fontVariant: ['tabular-nums'] },
 }));

@@ -5,6 +5,7 @@ import { selectIncomes } from './incomes';
 import { selectSettings } from './settings';
 import { selectSubscriptions } from './subscriptions';
 
+/** Subscriptions must not come last: only their rows can overflow a page, and a bad overflow page fails the next read. */
 export const selectLedger = async (db: Connection): Promise<Ledger> => ({
   settings: await selectSettings(db),
   categories: await selectCategories(db),

@@ -80,7 +80,11 @@ export function CategoryReport({ category }: { category: Category }): ReactNode 
           name={item.name}
           colour={category.colour}
           amount={money(amount)}
-          details={[`${percent}%`, money(item.amountMinor), cycleLabel(item)]}
+          details={[
+            `${percent}%`,
+            ...(item.cycleType === 'monthly' ? [] : [money(item.amountMinor)]),
+            cycleLabel(item),
+          ]}
           length={length}
           onPress={() => openSubscription(item.id)}
         />

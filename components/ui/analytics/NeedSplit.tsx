@@ -8,6 +8,7 @@ import { BarRow } from '../../graph/BarRow';
 import { Section } from '../../layout';
 import { RoundingRow } from './RoundingRow';
 
+/** Drawn in ink and grey, so that neither row is taken for a category. */
 export function NeedSplit({ items, children }: { items: Subscription[]; children?: ReactNode }): ReactNode {
   const { money } = useBook();
   const { theme } = useUnistyles();

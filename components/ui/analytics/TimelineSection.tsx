@@ -9,7 +9,7 @@ import { openMonth } from '@/utils/navigation';
 import { Chip } from '../../chip';
 import { Dot } from '../../chip/Dot';
 import { Timeline } from '../../graph/Timeline';
-import { Card, Fact, Row, Section } from '../../layout';
+import { Card, Column, Fact, Row, Section } from '../../layout';
 import { Waiting } from '../../notice/Message';
 import { AppText } from '../../text';
 import { TrialEndingNote } from './TrialsNote';
@@ -50,8 +50,12 @@ function Sums({ months }: { months: MonthTotals[] }): ReactNode {
   return (
     <Card gap={8}>
       <Fact label="Past 12 months" value={sumOf(months.slice(0, current))} testID="past-total" />
-      <Fact label="This month" value={money(months[current]!.total)} testID="this-month-total" />
-      <TrialEndingNote amount={months[current]!.trialEnding} />
+      <Column gap={0}>
+        <Fact label="This month" value={money(months[current]!.total)} testID="this-month-total" />
+        <Row style={{ justifyContent: 'flex-end' }}>
+          <TrialEndingNote amount={months[current]!.trialEnding} />
+        </Row>
+      </Column>
       <Fact label="Next 11 months" value={sumOf(months.slice(current + 1))} />
     </Card>
   );

@@ -22,9 +22,10 @@ interface Props {
 }
 
 const DOTS = 4;
+const COLUMN_PERCENT = 14.28;
 const WEEK_HEIGHT = 50;
 const NAMES_HEIGHT = 24;
-export const GRID_HEIGHT = NAMES_HEIGHT + 6 * WEEK_HEIGHT;
+export const GRID_HEIGHT = NAMES_HEIGHT + 6 * WEEK_HEIGHT + 10;
 
 // Seven columns must fit any phone, so the grid's text keeps its size. The list below it scales.
 const FIXED = { allowFontScaling: false } as const;
@@ -82,8 +83,6 @@ export function MonthGrid({ month, charges, selected, onSelect }: Props): ReactN
     </View>
   );
 }
-
-const COLUMN_PERCENT = 14.28;
 
 const styles = StyleSheet.create((theme) => ({
   grid: {

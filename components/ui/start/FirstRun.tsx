@@ -46,7 +46,7 @@ export function FirstRun(): ReactNode {
       top={
         <Hero>
           <AppText variant="title" tone="onFill" centred>
-            See exactly where your money goes
+            Know where it all goes
           </AppText>
           <AppText variant="label" tone="onFill" centred>
             No account, no cloud, no tracking. Everything stays on this device, encrypted.

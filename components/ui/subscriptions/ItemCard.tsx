@@ -8,6 +8,7 @@ import { Dot } from '../../chip/Dot';
 import { Column, Row, Spread } from '../../layout';
 import { Tappable, type TappableProps } from '../../tappable';
 import { AppText, type Tone } from '../../text';
+import { Amount } from '../../text/Amount';
 
 export interface ItemCardProps extends TappableProps {
   name: string;
@@ -49,9 +50,7 @@ export function ItemCard({
       <Column gap={4} grow>
         <Spread>
           <AppText>{name}</AppText>
-          <AppText variant="strong" tone={amountTone}>
-            {amount}
-          </AppText>
+          <Amount tone={amountTone}>{amount}</Amount>
         </Spread>
         <Spread>
           <Row gap={6} style={styles.detail}>
