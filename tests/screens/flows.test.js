@@ -1,0 +1,249 @@
+import './nativeViews';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { Picker } from '@react-native-picker/picker';
+import { router } from 'expo-router';
+import { act, fireEvent, renderRouter, screen, waitFor, within } from 'expo-router/testing-library';
+import { AppState, Linking, Platform } from 'react-native';
+import { queryClient } from '@/context/queryClient';
+import device from '../device';
+import { deleteItemAsync } from '../device/secureStore';
+import * as app from '../support/app';
+import { LEDGERS } from '../support/ledgers';
+import { draft, PASSPHRASE } from '../support/records';
+
+jest.mock('@react-native-community/datetimepicker', () => () => null);
+
+const appStateListeners = new Set();
+
+beforeEach(() => {
+  AppState.currentState = 'active';
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => appStateListeners.delete(listener) };
+  });
+  queryClient.clear();
+  app.vault.set({ phase: 'starting', generation: 0 });
+});
+
+const become = (state) =>
+  act(async () => [...appStateListeners].forEach((listener) => listener((AppState.currentState = state))));
+const press = async (name, role = 'button') =>
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const shows = (testId, text) => waitFor(() => expect(screen.getByTestId(testId)).toHaveTextContent(text));
+
+async function start(prepare) {
+  if (prepare) {
+    await app.launchVault();
+    await prepare();
+    app.vault.set({ phase: 'starting', generation: 0 });
+  }
+  renderRouter('./app');
+  jest.setSystemTime(new Date(2027, 0, 6, 12));
+}
+
+const household = () => app.store(LEDGERS.household());
+
+async function select(label, value) {
+  // iOS folds the wheel away behind the field.
+  if (Platform.OS === 'ios') await press(label);
+  const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.accessibilityLabel === label);
+  await act(async () => picker.props.onValueChange(value));
+}
+
+async function enterPin(digits) {
+  for (const key of [...digits, 'OK']) await press(key);
+}
+
+async function leaveFor(seconds) {
+  await become('background');
+  jest.setSystemTime(Date.now() + seconds * 1000);
+  await become('active');
+}
+
+test('first run, two subscriptions, exact totals and their reminders', async () => {
+  await start();
+  await press('Continue');
+  await press('Skip');
+  for (const [amount, cycle] of [
+    ['12', 'monthly'],
+    ['120,00', 'yearly'],
+  ]) {
+    await press('Add subscription');
+    await type('Name', cycle);
+    await type('Amount', amount);
+    await select('Cycle', cycle);
+    await press('Save');
+    await screen.findByText('Next renewals');
+  }
+  await shows('monthly-total', '$22.00');
+  await shows('yearly-total', '$264.00');
+  await waitFor(() => expect(device.notifications.pending.size).toBe(4));
+});
+
+test('the date picker’s local day is the one stored, and a failed write keeps the form', async () => {
+  await start(() => app.finishFirstRun('USD'));
+  await press('Add subscription');
+  await type('Name', 'Film Club');
+  await type('Amount', '5');
+  await press('Start date');
+  await act(async () =>
+    screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2027, 0, 31, 23, 30)),
+  );
+
+  device.beforeSql = (sql) => sql === 'COMMIT' && Promise.reject(new Error('database or disk is full'));
+  await press('Save');
+  await screen.findByText(/storage is full/);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Film Club');
+  device.beforeSql = null;
+  // A save must not depend on its reminders.
+  device.notifications.failing = true;
+  await press('Save');
+  await press(/^Film Club/);
+  await shows('next-charges', /Jan 31, 2027.*Feb 28, 2027.*Apr 30, 2027/);
+});
+
+test('archiving and restoring from the list, as a screen reader does it', async () => {
+  await start(() =>
+    app.finishFirstRun('USD').then(() => app.saveSubscription({ draft: draft({ startDate: '2026-10-10' }) })),
+  );
+  await press('Subscriptions', 'tab');
+  fireEvent(await screen.findByTestId('subscription-row'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'toggle' },
+  });
+  await screen.findByText('Everything is archived');
+  await press('Archived', 'switch');
+  await press(/^Item/);
+  await screen.findByText('3 charges, $30.00 in all');
+  await press('Restore');
+  await shows('next-charges', /Jan 10, 2027/);
+});
+
+test('the calendar pages, and Analytics drills down', async () => {
+  await start(household);
+  await press('Calendar', 'tab');
+  await shows('calendar-total', '$1,861.16');
+  fireEvent(screen.getByTestId('month-pager'), 'pageSelected', { nativeEvent: { position: 23 } });
+  await shows('calendar-total', '$1,783.26');
+  await press('Analytics', 'tab');
+  expect(within(await screen.findByTestId('timeline-2026-12')).getByText('1,783.26')).toBeTruthy();
+  await press('Ring', 'radio');
+  fireEvent.press(screen.getByLabelText('Housing, $1,115.00, 57%'));
+  await shows('category-yearly', '$13,380.00');
+});
+
+test('the lock hides a half-filled form, and gives it back', async () => {
+  await start(() =>
+    household()
+      .then(() => app.setPin('2468'))
+      .then(app.lockVault),
+  );
+  await enterPin('2468');
+  await press('Add subscription');
+  await type('Name', 'Half typed');
+  expect(device.hiddenInSwitcher).toBe(Platform.OS);
+
+  await become('inactive');
+  jest.setSystemTime(Date.now() + 120_000);
+  await become('active');
+  await leaveFor(59);
+  expect(screen.getByLabelText('Name')).toBeTruthy();
+
+  await leaveFor(61);
+  await screen.findByText('Enter your PIN');
+  expect(
+    JSON.stringify(screen.toJSON(), (name, value) =>
+      name === 'props' ? [value.value, value['aria-label']] : value,
+    ),
+  ).not.toMatch(/Half typed|\$|Rent/);
+  expect([device.connections.size, queryClient.getQueryData(['ledger'])]).toEqual([0, undefined]);
+  await enterPin('2468');
+  expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Half typed');
+});
+
+test('a face error asks for the PIN; a tapped reminder waits behind the lock', async () => {
+  const { id } = LEDGERS.household().subscriptions[0];
+  await start(async () => {
+    await household();
+    await app.setPin('2468');
+    await app.setFaceUnlock(true);
+    await app.lockVault();
+    device.face = { enrolled: true, result: new Error('No sensor'), prompts: [] };
+    device.notifications.lastResponse = {
+      notification: { request: { identifier: `${id}/2027-02-01/2027-01-31` } },
+    };
+  });
+  await waitFor(() => expect(device.face.prompts).toHaveLength(1));
+  expect(screen.queryByText('Rent', { includeHiddenElements: true })).toBeNull();
+  await enterPin('2468');
+  await shows('yearly-cost', '$12,300.00');
+});
+
+test('a file picked while the app locks is still there after unlock', async () => {
+  let choose;
+  await start(() =>
+    app
+      .finishFirstRun('USD')
+      .then(() => app.buyPro('lifetime'))
+      .then(() => app.setPin('2468')),
+  );
+  await screen.findByTestId('monthly-total');
+  act(() => router.push('/settings/import'));
+  device.picked = new Promise((resolve) => (choose = resolve));
+  await press('Choose file');
+  await leaveFor(90);
+  await act(async () =>
+    choose({ name: 'a.csv', bytes: Buffer.from('name,amount,cycle,start_date\nA,5,monthly,2026-01-01') }),
+  );
+  await enterPin('2468');
+  await press('Import 1 subscription');
+  await screen.findByText('1 added, 0 skipped.');
+});
+
+test('the quick action opens the form; denied permission links to the settings', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  device.permission = { status: 'denied', granted: false, canAskAgain: false };
+  await start(household);
+  await press('Open system settings');
+  expect(openSettings).toHaveBeenCalled();
+  expect(device.quickActions.items).toMatchObject([{ title: 'Add subscription' }]);
+  act(() => device.quickActions.listeners.forEach((listener) => listener({ id: 'add-subscription' })));
+  await screen.findByText('New subscription');
+});
+
+describe('each row of the start-up table has its screen', () => {
+  const buttons = () =>
+    screen.queryAllByRole('button').map(({ props }) => props.accessibilityLabel ?? props['aria-label']);
+  const ALL = ['Retry', 'Restore a backup', 'Erase all data'];
+  test.each([
+    ['Your data cannot be read', () => deleteItemAsync('database'), ALL.slice(1)],
+    ['The key is not available', () => (device.keychain.unreadable = true), ['Retry']],
+    [
+      'Your data is damaged',
+      () => require('node:fs').truncateSync(`${device.databases}/data-a.db`, 8192),
+      ALL,
+    ],
+    ['Your data is from a newer version', () => app.read((db) => db.exec('PRAGMA user_version = 999')), ALL],
+    ['This build cannot encrypt', () => (device.engine = 'sqlite3'), []],
+  ])('%s', async (title, spoil, offered) => {
+    await start(() => household().then(spoil));
+    await screen.findByText(title);
+    expect(buttons()).toEqual(offered);
+  });
+
+  test('a backup is restored from the cannot-be-read screen', async () => {
+    await start(() =>
+      household()
+        .then(() => app.shareBackup({ passphrase: PASSPHRASE, repeated: PASSPHRASE }))
+        .then(() => deleteItemAsync('database')),
+    );
+    device.picked = device.shared[0];
+    await press('Restore a backup');
+    await press('Choose file');
+    await type('Passphrase', PASSPHRASE);
+    await press('Open backup');
+    await shows('subscription-count', '25');
+    await press('Replace everything');
+    await shows('monthly-total', '$1,942.68');
+  });
+});

@@ -1,0 +1,38 @@
+// Runs in a process of its own, to be killed. It prints a line after each write that it has finished.
+import { readFileSync, writeSync } from 'node:fs';
+import device from '../device';
+import * as app from '../support/app';
+import { draft, PASSPHRASE } from '../support/records';
+
+const [folder, job, argument] = process.argv.slice(2);
+const say = (line) => writeSync(1, `${line}\n`);
+
+const JOBS = {
+  async saves() {
+    for (let at = 0; at < 20; at++) {
+      await app.saveSubscription({ draft: draft({ name: `New ${at}`, reminders: ['1', '3', '7'] }) });
+      say(`New ${at}`);
+    }
+  },
+  async archives() {
+    for (const { id } of (await app.loadLedger()).subscriptions.slice(0, 12)) {
+      await app.archiveSubscription({ id, paidToday: false });
+      say(id);
+    }
+  },
+  async migration() {
+    app.MIGRATIONS.push(argument);
+    await app.retryVault();
+    say(app.vault.get().phase);
+  },
+  async restore() {
+    await app.restoreBackup({ bytes: readFileSync(argument), passphrase: PASSPHRASE });
+    say('restored');
+  },
+};
+
+device.reset(folder);
+app.launchVault().then(async () => {
+  say('ready');
+  await JOBS[job]().catch((error) => say(error.message));
+});
