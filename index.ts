@@ -1,3 +1,4 @@
-// Themes must be registered before any route's style sheet is created.
+// Both must come before the router: the themes for its routes' style sheets, the guard for its history listener.
 import './theme/register';
+import './platform/browserExits';
 import 'expo-router/entry';

@@ -5,7 +5,7 @@ import { asStorageError, StorageError } from './errors';
 export type Secret = { key: string } | { passphrase: string };
 
 // EXTRA also syncs the removal of the journal, and fullfsync makes iOS really flush.
-const SETTINGS = `PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON;
+export const CONNECTION_SETTINGS = `PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON;
   PRAGMA synchronous = EXTRA; PRAGMA fullfsync = ON; PRAGMA trusted_schema = OFF`;
 
 export const isRawKey = (key: string): boolean => /^[0-9a-f]{64}$/.test(key);
@@ -33,7 +33,7 @@ export async function openKeyed(file: DatabaseFile, secret: Secret): Promise<Con
   return closingOnFailure(db, async () => {
     await db.exec(`PRAGMA key = ${keyLiteral(secret)}`);
     if (!(await engine.cipherOf(db))) throw new StorageError('notEncrypted');
-    await db.exec(SETTINGS);
+    await db.exec(CONNECTION_SETTINGS);
     return db;
   });
 }

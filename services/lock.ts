@@ -26,16 +26,19 @@ export const lockStatus = observable({ enabled: false, faceUnlock: false });
 
 export const blockRemaining = (): number => Math.max(0, blockEnds - performance.now());
 
-function adopt(next: LockRecord | null): void {
+const endOfBlock = (blockMs = 0): number => (blockMs > 0 ? performance.now() + blockMs : 0);
+
+function adopt(next: LockRecord | null, ends = endOfBlock(next?.blockMs)): void {
   record = next;
-  blockEnds = next?.blockMs ? performance.now() + next.blockMs : 0;
+  blockEnds = ends;
   lockStatus.set({ enabled: next !== null, faceUnlock: next?.faceUnlock ?? false });
 }
 
 async function store(changes: Partial<LockRecord>): Promise<void> {
   const next = { ...record!, blockMs: blockRemaining(), ...changes };
+  const ends = endOfBlock(next.blockMs);
   await secureStorage.set('lock', JSON.stringify(next));
-  adopt(next);
+  adopt(next, ends);
 }
 
 export const loadLock = (): Promise<void> =>

@@ -1,9 +1,9 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useAttempt } from '@/hooks/useAttempt';
-import { warnBeforeUnload } from '@/platform/unload';
+import { guardBrowserExits } from '@/platform/browserExits';
 import { goBack } from '@/utils/navigation';
 import { AppButton } from '../button';
 import { GlyphButton } from '../button/GlyphButton';
@@ -46,7 +46,8 @@ export function FormPage<Draft extends FieldValues>({
   usePreventRemove(isDirty, ({ data }) =>
     stage.current === 'done' ? navigation.dispatch(data.action) : setExit(data.action),
   );
-  useEffect(() => (isDirty ? warnBeforeUnload() : undefined), [isDirty]);
+  // A layout effect, so that the guard is gone before the router steps the browser's history back.
+  useLayoutEffect(() => (isDirty ? guardBrowserExits(goBack) : undefined), [isDirty]);
 
   async function writeAndLeave(work: () => Promise<unknown>): Promise<void> {
     if (stage.current !== 'editing') return;

@@ -1,10 +1,34 @@
-import type { ComponentProps, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native-unistyles';
-import { AppText } from '.';
+import { useViewport } from '@/hooks/useViewport';
+import { BROWSER_TEXT_SCALE } from '@/platform/textSize';
+import { FIGURE_WIDTH, TYPE } from '@/theme/type';
+import { AppText, type Tone } from '.';
 
-/** Text for figures: every digit has the same width, so that amounts line up. */
-export function Amount({ style, ...rest }: ComponentProps<typeof AppText>): ReactNode {
-  return <AppText variant="strong" {...rest} style={[styles.figures, style]} />;
+interface Props {
+  children: string;
+  variant?: 'strong' | 'heading';
+  tone?: Tone;
+  testID?: string;
+}
+
+/** The most that a card takes from the screen's content width. */
+const CARD_MARGINS = 68;
+
+/** Text for figures. Digits share one width, so that amounts line up, and large text never splits a number. */
+export function Amount({ variant = 'strong', ...rest }: Props): ReactNode {
+  const { contentWidth, textScale } = useViewport();
+  const longestWord = Math.max(...rest.children.split(' ').map((word) => word.length));
+  const largest = Math.floor((contentWidth - CARD_MARGINS) / (longestWord * FIGURE_WIDTH));
+  const shrinks = (TYPE[variant].fontSize / BROWSER_TEXT_SCALE) * textScale > largest;
+  return (
+    <AppText
+      {...rest}
+      variant={variant}
+      allowFontScaling={!shrinks}
+      style={[styles.figures, shrinks && { fontSize: largest, lineHeight: Math.ceil(largest * 1.4) }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -1,0 +1,92 @@
+const { test, expect } = require('./fixtures');
+
+async function swipe(page, locator, by) {
+  const { x, y, width, height } = await locator.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + by, y + height / 2, { steps: 12 });
+  await page.mouse.up();
+}
+
+test('the list sorts, filters and searches', async ({ user, page }) => {
+  await user.startWith('household');
+  await user.tab('Subscriptions');
+  const rows = user.id('subscription-row');
+  await expect(rows.first()).toContainText('Coffee beans');
+  await user.tap('Sort and filter');
+  await user.choose('Amount');
+  await expect(rows.first()).toContainText('Rent');
+  await user.choose('Name');
+  await user.choose('Non-essential');
+  await page.getByRole('checkbox', { name: 'Groceries' }).click();
+  await page.getByRole('checkbox', { name: 'Uncategorised' }).click();
+  await user.tap('Done');
+  await expect(rows).toContainText(['Animal shelter', 'Coffee beans', 'Meal kit', 'Newspaper']);
+  await user.fill({ Search: 'méal' });
+  await expect(rows).toHaveCount(1);
+  await user.fill({ Search: 'zzz' });
+  await user.tap('Show all');
+  await expect(user.text('24 subscriptions')).toBeVisible();
+});
+
+test('a swipe archives, asking about today’s charge, and restores', async ({ user, page }) => {
+  await user.firstRun();
+  await user.add({ Name: 'Music', Amount: '12' });
+  await user.tab('Subscriptions');
+  await swipe(page, user.id('subscription-row'), -150);
+  await user.tap('Archive');
+  await user.tap('Yes, it was paid');
+  await expect(user.text('Everything is archived')).toBeVisible();
+  await user.toggle('Archived');
+  await swipe(page, user.id('subscription-row'), -150);
+  await user.tap('Restore');
+  await expect(user.text('Nothing is archived')).toBeVisible();
+  await user.toggle('Archived');
+  await expect(user.id('subscription-row')).toContainText('Feb 6');
+});
+
+test('100.00 every 2 weeks shows three dots and 300.00 in January, and the calendar swipes', async ({
+  user,
+  page,
+}) => {
+  await user.firstRun();
+  await user.add({
+    Name: 'Meal kit',
+    Amount: '100',
+    Cycle: 'Custom',
+    Every: '2',
+    Unit: 'Weeks',
+    'Start date': '2027-01-01',
+  });
+  await user.tab('Calendar');
+  await expect(user.id('calendar-total')).toHaveText('$300.00');
+  await expect(user.id('charge-dot')).toHaveCount(3);
+  await swipe(page, user.id('month-pager'), -120);
+  await expect(user.id('calendar-total')).toHaveText('$200.00');
+  await user.id('day-2027-02-12').click();
+  await user.id('day-charge').click();
+  await expect(user.id('yearly-cost')).toHaveText('$2,600.00');
+});
+
+test('open screens follow the day past midnight', async ({ user, page }) => {
+  await user.firstRun();
+  await user.add({ Name: 'Music', Amount: '12', 'Free trial': true, 'Trial end date': '2027-01-06' });
+  await expect(user.id('monthly-total')).toHaveText('$0.00');
+  await page.clock.fastForward('12:00:10');
+  await expect(user.id('monthly-total')).toHaveText('$12.00');
+});
+
+test.describe('in Germany', () => {
+  test.use({ locale: 'de-DE', permissions: [] });
+
+  test('the currency, the figures and the week follow the locale; without permission, items still save', async ({
+    user,
+  }) => {
+    await user.firstRun();
+    await user.add({ Name: 'Miete', Amount: '1.250,50' });
+    await expect(user.id('monthly-total')).toHaveText(/^1\.250,50\s€$/);
+    await expect(user.text(/Notifications are off|Be warned before each renewal/)).toBeVisible();
+    await user.tab('Calendar');
+    await expect(user.id('month-pager')).toHaveText(/^MoDiMi/);
+  });
+});

@@ -1,0 +1,137 @@
+// What a person does in the browser build. Shared by the tests, the pictures and the benchmark.
+const { join } = require('node:path');
+const { expect } = require('@playwright/test');
+
+const NOW = new Date('2027-01-06T12:00:00Z');
+const phone = () => require(join(process.cwd(), '.cache/backups.cjs'));
+
+function userOf(page) {
+  const button = (name) => page.getByRole('button', { name, exact: typeof name === 'string' }).last();
+  const shown = (locator) => locator.filter({ visible: true });
+  const user = {
+    page,
+    button,
+    tap: (name) => button(name).click(),
+    choose: (name) => page.getByRole('radio', { name }).first().click(),
+    toggle: (name) => page.getByRole('switch', { name }).click(),
+    tab: (name) => page.getByRole('tab', { name }).click(),
+    field: (label) => shown(page.getByLabel(label, { exact: true })),
+    id: (testId) => shown(page.getByTestId(testId)),
+    text: (text) => shown(page.getByText(text)),
+
+    async firstRun(currency) {
+      await page.goto('/');
+      if (currency) {
+        await user.field('Search currencies').fill(currency);
+        await user.choose(currency);
+      }
+      await user.tap('Continue');
+      await user.tap('Skip');
+      await expect(user.id('monthly-total')).toBeVisible();
+    },
+
+    /** Fills fields by their labels; `true` turns a switch over. */
+    async fill(values) {
+      for (const [label, value] of Object.entries(values)) {
+        if (value === true) await user.toggle(label);
+        else if (/^(Cycle|Unit|Category|Reminder \d+)$/.test(label))
+          await user.field(label).selectOption({ label: value });
+        else await user.field(label).fill(value);
+      }
+    },
+
+    async save() {
+      await user.tap('Save');
+      await expect(button('Save')).toBeHidden();
+    },
+
+    async add(values, what = 'Add subscription') {
+      await user.tap('Add');
+      await page.getByRole('dialog').getByRole('button', { name: what }).click();
+      await user.fill(values);
+      await user.save();
+    },
+
+    async openItem(name) {
+      await user.tab('Subscriptions');
+      await user.id('subscription-row').filter({ hasText: name }).click();
+    },
+
+    async settings(entry) {
+      await user.tab('Dashboard');
+      await user.tap('Settings');
+      if (entry) await user.tap(new RegExp(`^${entry}`));
+    },
+
+    async back(times = 1) {
+      for (let done = 0; done < times; done++) await user.tap('Back');
+    },
+
+    async upload(buffer, name = 'file') {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        user.tap(/^Choose (another )?file/),
+      ]);
+      await chooser.setFiles({ name, mimeType: 'application/octet-stream', buffer });
+    },
+
+    async download(name) {
+      const [file] = await Promise.all([page.waitForEvent('download'), user.tap(name)]);
+      return Buffer.concat(await (await file.createReadStream()).toArray());
+    },
+
+    /** On the restore screen. */
+    async restore(backup) {
+      await user.upload(backup);
+      await user.fill({ Passphrase: phone().PASSPHRASE });
+      await user.tap('Open backup');
+      await user.tap('Replace everything');
+      await expect(user.id('monthly-total')).toBeVisible({ timeout: 120_000 });
+    },
+
+    /** A first run that restores one of the made-up ledgers. */
+    async startWith(ledger) {
+      const backup = await phone().makeBackup(ledger);
+      await page.goto('/');
+      await user.tap('Restore a backup');
+      await user.restore(backup);
+    },
+
+    async erase() {
+      await user.tap('Erase all data');
+      await user.tap('Erase everything');
+      await expect(button('Continue')).toBeVisible();
+    },
+
+    async pin(digits) {
+      for (const digit of digits) await user.tap(digit);
+      await user.tap('OK');
+    },
+
+    /** Sets what the local store answers, and relaunches so that the app asks it. */
+    async store(state) {
+      await page.evaluate((json) => localStorage.setItem('local-billing', json), JSON.stringify(state));
+      await page.reload();
+    },
+
+    /** Leaves the app for a while. Needs the page's clock to be installed. */
+    async away(milliseconds) {
+      const become = (value) =>
+        page.evaluate((state) => {
+          Object.defineProperty(document, 'visibilityState', { value: state, configurable: true });
+          document.dispatchEvent(new Event('visibilitychange'));
+        }, value);
+      await become('hidden');
+      await page.clock.fastForward(milliseconds);
+      await become('visible');
+    },
+
+    async doubleTextSize() {
+      const session = await page.context().newCDPSession(page);
+      await session.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+    },
+  };
+  return user;
+}
+
+module.exports = { NOW, phone, userOf };
