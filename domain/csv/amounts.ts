@@ -59,7 +59,7 @@ const LONGEST_SPELLING = 60;
 
 /** The currencies that a code or a sign can mean; none if it is neither. */
 export function currenciesOf(text: string): string[] {
-  const sign = text.trim().toUpperCase().replace(/\.$/, '');
+  const sign = text.normalize('NFKC').trim().toUpperCase().replace(/\.$/, '');
   return isCurrency(sign) ? [sign] : (SIGNS.get(sign) ?? []);
 }
 

@@ -96,7 +96,8 @@ describe('a file as people save it', () => {
       saved([rows[0].map((name) => ` ${name.toUpperCase().replace('_', ' ')} `), ...rows.slice(1)]),
     ],
     ['title and empty rows', `Our costs, 2026\n\n${saved(rows, ',', '\n,,,\n')}\n\n`],
-    ['decomposed accents', CLEAN.normalize('NFD')],
+    ['a full-width currency code', CLEAN.replaceAll('USD', 'ＵＳＤ')],
+['decomposed accents', CLEAN.normalize('NFD')],
     ['American dates', CLEAN.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$2/$3/$1')],
   ])('%s', async (_, content) => {
     expect(await imported(content)).toEqual(await imported(CLEAN));

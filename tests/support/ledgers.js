@@ -122,7 +122,7 @@ export function randomLedger(count, seed = 1) {
       trialEndsOn: fate === 6 && at % 2 ? shiftDay(TODAY, below(40)) : null,
     });
   });
-  return ledger(rows, { names, incomes: salary(count * 20_000) });
+  return ledger(rows, { names, incomes: salary((count + 1) * 20_000) });
 }
 
 export const LEDGERS = {
