@@ -33,10 +33,10 @@ const REACT = ['react', 'react-native', '@tanstack/*', '@/components', '@/hooks'
 const MAY_NOT_IMPORT = {
   'app,components': ['@/services', '@/database'],
   'hooks,context,utils': ['@/database', '@/components'],
-  services: [...REACT, 'expo*'],
+  services: [...REACT, 'expo-*'],
   database: [...REACT, '@/services'],
   platform: ['@/components', '@/hooks', '@/context', '@/services', '@/database'],
-  'domain,constants,interfaces': [...REACT, 'expo*', '@/services', '@/database', '@/platform', '@/utils'],
+  'domain,constants,interfaces': [...REACT, 'expo-*', '@/services', '@/database', '@/platform', '@/utils'],
   theme: ['@/components', '@/services', '@/database'],
 };
 

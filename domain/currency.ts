@@ -1,5 +1,5 @@
 import { data as iso4217 } from 'currency-codes';
-import Decimal from 'decimal.js';
+import { Decimal } from 'decimal.js';
 import type { Minor } from '@/interfaces/records';
 
 export interface Currency {

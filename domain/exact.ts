@@ -1,4 +1,4 @@
-import Decimal from 'decimal.js';
+import { Decimal } from 'decimal.js';
 import type { Minor } from '@/interfaces/records';
 
 // The common denominator of every allowed interval has under 160 digits, so no product here is ever rounded.

@@ -33,7 +33,9 @@ export function valueOrThrow<Value>(checked: Checked<Value>): Value {
 // SQLite ends text at a NUL, and half a surrogate pair has no UTF-8 form.
 const UNSTORABLE = /[\0\ud800-\udfff]/u;
 
-export const textField = (label: string, longest: number) =>
+type Field<Value> = z.ZodType<Value, string>;
+
+export const textField = (label: string, longest: number): Field<string> =>
   z
     .string()
     .normalize('NFC')
@@ -43,14 +45,14 @@ export const textField = (label: string, longest: number) =>
       `${label} can have up to ${longest} characters.`,
     );
 
-export const nameField = (label: string, longest: number) =>
+export const nameField = (label: string, longest: number): Field<string> =>
   z
     .string()
     .overwrite((text) => text.replace(/[\t\r\n]+/g, ' ').trim())
     .min(1, 'Enter a name.')
     .pipe(textField(label, longest));
 
-export const wholeField = (lowest: number, highest: number, message: string) =>
+export const wholeField = (lowest: number, highest: number, message: string): Field<number> =>
   z
     .string()
     .overwrite(asciiDigits)
@@ -58,7 +60,7 @@ export const wholeField = (lowest: number, highest: number, message: string) =>
     .transform(Number)
     .refine((value) => value >= lowest && value <= highest, message);
 
-export const dayField = (label: string) =>
+export const dayField = (label: string): Field<string> =>
   z
     .string()
     .refine(isDay, `${label} must be a real date.`)
@@ -88,9 +90,9 @@ function readAmount(typed: string, currency: string, largest: Minor): Minor | st
   return amount > largest ? `The amount can be at most ${plainAmount(largest, currency)}.` : amount;
 }
 
-const amountFields = new Map<string, z.ZodType<Minor, string>>();
+const amountFields = new Map<string, Field<Minor>>();
 
-export function amountField(currency: string): z.ZodType<Minor, string> {
+export function amountField(currency: string): Field<Minor> {
   let field = amountFields.get(currency);
   if (!field) {
     const largest = largestAmount(currency);

@@ -1,5 +1,6 @@
 /** What two names must share to count as the same. */
-export const foldName = (name: string): string => name.normalize('NFC').replace(/\s+/g, ' ').trim().toLowerCase();
+export const foldName = (name: string): string =>
+  name.normalize('NFC').replace(/\s+/g, ' ').trim().toLowerCase();
 
 /** For searching: also ignores accents. */
 export const foldForSearch = (text: string): string =>

@@ -8,3 +8,6 @@ export function onDismissKey(dismiss: () => void): () => void {
   });
   return () => listener.remove();
 }
+
+/** Makes Back leave the app, instead of closing a screen that cannot be seen. Returns a way to stop. */
+export const leaveOnDismissKey = (): (() => void) => onDismissKey(() => BackHandler.exitApp());

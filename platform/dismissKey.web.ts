@@ -3,3 +3,6 @@ export function onDismissKey(dismiss: () => void): () => void {
   window.addEventListener('keydown', listener);
   return () => window.removeEventListener('keydown', listener);
 }
+
+/** Escape closes no screens, so it needs no guard. */
+export const leaveOnDismissKey = (): (() => void) | undefined => undefined;

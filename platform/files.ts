@@ -1,11 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import type { Files } from '@/interfaces/platform';
 import { checkFileSize, FILE_KINDS } from './fileKinds';
 
 const EXPORTS = 'exports';
-/** Where expo-document-picker puts its copies, on both platforms. */
+/** Where expo-document-picker puts its copies on Android. */
 const PICKER_COPIES = 'DocumentPicker';
 
 export const files: Files = {
@@ -19,7 +20,9 @@ export const files: Files = {
 
   async pick(megabytes) {
     // Any type: Android's providers disagree on what a CSV file is.
-    const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true })).assets?.[0];
+    // iOS hands over a copy of its own; asking for a second would leave that first one behind.
+    const asset = (await getDocumentAsync({ type: '*/*', copyToCacheDirectory: Platform.OS === 'android' }))
+      .assets?.[0];
     if (!asset) return null;
     const copy = new File(asset.uri);
     try {

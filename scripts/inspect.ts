@@ -36,7 +36,7 @@ async function inspect(): Promise<object> {
   // npm runs scripts in the project's root; INIT_CWD is where the user is.
   const table = readTable(readFileSync(resolve(process.env.INIT_CWD ?? '.', positionals[0]!)));
   const plan = await planImport(table, { currency, existing: [], answers });
-  const records = recordsOf(plan, [], new Date(), newId);
+  const records = recordsOf(plan.items, [], new Date(), newId);
   return {
     added: plan.items.length,
     skipped: plan.skipped,

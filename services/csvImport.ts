@@ -6,7 +6,7 @@ import { CATEGORY } from '@/database/tables/categories';
 import { selectLedger } from '@/database/tables/ledger';
 import { updateSettings } from '@/database/tables/settings';
 import { upsertSubscriptions } from '@/database/tables/subscriptions';
-import { mainCurrencyOf, planImport, recordsOf, type ImportPlan } from '@/domain/csv/importPlan';
+import { mainCurrencyOf, newTo, planImport, recordsOf, type ImportPlan } from '@/domain/csv/importPlan';
 import { AmbiguityError, type Answers } from '@/domain/csv/question';
 import { readTable } from '@/domain/csv/table';
 import { UserError } from '@/domain/errors';
@@ -66,7 +66,9 @@ export const commitImport = ({
       throw new UserError('The app’s currency has changed. Choose the file again.');
     }
     const settings = await updateSettings(db, { currency: plan.currency });
-    const { subscriptions, categories } = recordsOf(plan, ledger.categories, new Date(), newId);
+    // Checked again here, or confirming twice would add everything twice.
+    const items = plan.items.filter(newTo(ledger.subscriptions));
+    const { subscriptions, categories } = recordsOf(items, ledger.categories, new Date(), newId);
     await insertRows(db, CATEGORY, categories);
     for (let done = 0; done < subscriptions.length; done += ROWS_PER_STEP) {
       if (done > 0) await reportAndPaint(onProgress, done / subscriptions.length);

@@ -22,7 +22,12 @@ let record: LockRecord | null = null;
 /** On the monotonic clock. */
 let blockEnds = 0;
 
-export const lockStatus = observable({ enabled: false, faceUnlock: false });
+export interface LockStatus {
+  enabled: boolean;
+  faceUnlock: boolean;
+}
+
+export const lockStatus = observable<LockStatus>({ enabled: false, faceUnlock: false });
 
 export const blockRemaining = (): number => Math.max(0, blockEnds - performance.now());
 

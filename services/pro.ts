@@ -17,7 +17,12 @@ export const checkEntitlement = (): Promise<LedgerChange> => billing.getEntitlem
 export const restorePurchases = (): Promise<LedgerChange> => billing.restore().then(remember);
 export const buyPro = (product: ProductId): Promise<LedgerChange> => billing.purchase(product).then(remember);
 
-export const loadOffer = async (): Promise<{ products: Product[]; terms: string }> => ({
+export interface Offer {
+  products: Product[];
+  terms: string;
+}
+
+export const loadOffer = async (): Promise<Offer> => ({
   products: await billing.getProducts(),
   terms: billing.terms,
 });

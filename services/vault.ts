@@ -1,5 +1,5 @@
 import { engine } from '@/database/engine';
-import { StorageError, type StorageFault } from '@/database/errors';
+import { hasFault, StorageError, type StorageFault } from '@/database/errors';
 import { inTurn, replaceConnection } from '@/database/session';
 import { files } from '@/platform/files';
 import { hasDataFile, KeyError, makeNewKey, openDataFile, removeDataFiles } from './dataFile';
@@ -13,14 +13,17 @@ export type VaultFault = StorageFault | KeyError['fault'];
 type Phase = { phase: 'starting' | 'otherTab' | 'locked' | 'open' } | { phase: 'failed'; fault: VaultFault };
 
 /** `generation` goes up whenever Erase or a restore replaces the data. */
-export const vault = observable<Phase & { generation: number }>({ phase: 'starting', generation: 0 });
+export type VaultState = Phase & { generation: number };
+
+export const vault = observable<VaultState>({ phase: 'starting', generation: 0 });
 
 let unlocked = false;
 
 const publish = (phase: Phase): void => vault.set({ ...phase, generation: vault.get().generation });
 
 export function failVault(error: unknown): void {
-  if (vault.get().phase === 'locked' && !unlocked) return;
+  // A read that lost the race with a lock or an Erase says nothing about the data.
+  if (hasFault(error, 'closed') || (vault.get().phase === 'locked' && !unlocked)) return;
   publish({
     phase: 'failed',
     fault: error instanceof StorageError || error instanceof KeyError ? error.fault : 'failed',

@@ -6,7 +6,13 @@ export const FONTS = {
   bold: 'Inter_700Bold',
 } as const;
 
-const face = (fontFamily: string, size: number, line: number) => ({
+interface Face {
+  fontFamily: string;
+  fontSize: number;
+  lineHeight: number;
+}
+
+const face = (fontFamily: string, size: number, line: number): Face => ({
   fontFamily,
   fontSize: size * BROWSER_TEXT_SCALE,
   lineHeight: line * BROWSER_TEXT_SCALE,

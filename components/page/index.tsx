@@ -101,7 +101,7 @@ export function ListPage<Item>({
             <EndSpace />
           </>
         }
-        initialNumToRender={10}
+        initialNumToRender={8}
         maxToRenderPerBatch={6}
         windowSize={5}
         keyboardShouldPersistTaps="handled"

@@ -21,6 +21,17 @@ const ROWS_BETWEEN_REPORTS = 500;
 const identity = (item: IncomeInput, start: Day): string =>
   [foldName(item.name), cycleKey(item), start].join('\n');
 
+/** Tells whether a row differs, in name, cycle or start date, from every one of `existing`. */
+export function newTo(existing: readonly Subscription[]): (row: ImportedItem) => boolean {
+  const known = new Set(
+    existing.flatMap((item) => [
+      identity(item, item.startDate),
+      identity(item, item.anchorDate ?? item.startDate),
+    ]),
+  );
+  return ({ input }) => !known.has(identity(input, input.startDate));
+}
+
 /** The currency that most rows name, if they name one beyond doubt. */
 export function mainCurrencyOf({ rows }: Table): string | null {
   const counts = new Map<string, number>();
@@ -41,18 +52,13 @@ export async function planImport(
     dateOrder: answers.dateOrder ?? dateOrderOf(table.rows),
     decimalMark: answers.decimalMark ?? decimalMarkOf(table, currency),
   };
-  const known = new Set(
-    existing.flatMap((item) => [
-      identity(item, item.startDate),
-      identity(item, item.anchorDate ?? item.startDate),
-    ]),
-  );
+  const isNew = newTo(existing);
   const plan: ImportPlan = { currency, items: [], skipped: [] };
   for (const [index, row] of table.rows.entries()) {
     if (index > 0 && index % ROWS_BETWEEN_REPORTS === 0) await report?.(index / table.rows.length);
     try {
       const item = readRow(row, currency, settled);
-      if (known.has(identity(item.input, item.input.startDate))) throw new UserError('It is already there.');
+      if (!isNew(item)) throw new UserError('It is already there.');
       plan.items.push(item);
     } catch (error) {
       if (!(error instanceof UserError)) throw error;
@@ -62,9 +68,9 @@ export async function planImport(
   return plan;
 }
 
-/** The new records for a plan: its subscriptions, and the categories that they need and the app lacks. */
+/** The new records for imported rows: the subscriptions, and the categories that they need and the app lacks. */
 export function recordsOf(
-  plan: ImportPlan,
+  items: readonly ImportedItem[],
   existing: readonly Category[],
   now: Date,
   newId: () => string,
@@ -87,7 +93,7 @@ export function recordsOf(
     return ids.get(foldName(name))!;
   }
 
-  const subscriptions = plan.items.map(({ input, categoryName, archived }): Subscription => {
+  const subscriptions = items.map(({ input, categoryName, archived }): Subscription => {
     const item = createSubscription(
       newId(),
       { ...input, categoryId: categoryName && categoryId(categoryName) },

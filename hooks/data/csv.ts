@@ -1,4 +1,4 @@
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useBook } from '@/context/book';
 import type { ImportPlan } from '@/domain/csv/importPlan';
 import type { Answers } from '@/domain/csv/question';
@@ -6,13 +6,13 @@ import type { PickedFile } from '@/interfaces/platform';
 import { exportCsv } from '@/services/csvExport';
 import { commitImport, pickCsv, previewImport } from '@/services/csvImport';
 import { identityOf } from './identity';
-import { useWrite } from './ledger';
+import { actionHook, writeHook } from './factories';
 
 export type { ExportRequest } from '@/services/csvExport';
 
-export const useExportCsv = () => useMutation({ mutationFn: exportCsv });
-export const usePickCsv = () => useMutation({ mutationFn: pickCsv });
-export const useCommitImport = () => useWrite(commitImport);
+export const useExportCsv = actionHook(exportCsv);
+export const usePickCsv = actionHook(pickCsv);
+export const useCommitImport = writeHook(commitImport);
 
 export function useImportPreview(
   file: PickedFile,

@@ -1,19 +1,20 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useSyncExternalStore } from 'react';
 import * as lock from '@/services/lock';
 import { unlockWithFace, unlockWithPin } from '@/services/vault';
 import { useObserved } from '../useObserved';
+import { actionHook } from './factories';
 
 const TICK_MS = 250;
 const SAVE_EVERY_SECONDS = 5;
 
-export const useLockStatus = () => useObserved(lock.lockStatus);
-export const useUnlockWithPin = () => useMutation({ mutationFn: unlockWithPin });
-export const useUnlockWithFace = () => useMutation({ mutationFn: unlockWithFace });
-export const useCheckPin = () => useMutation({ mutationFn: lock.checkPin });
-export const useSetPin = () => useMutation({ mutationFn: lock.setPin });
-export const useRemoveLock = () => useMutation({ mutationFn: lock.removeLock });
-export const useSetFaceUnlock = () => useMutation({ mutationFn: lock.setFaceUnlock });
+export const useLockStatus = (): lock.LockStatus => useObserved(lock.lockStatus);
+export const useUnlockWithPin = actionHook(unlockWithPin);
+export const useUnlockWithFace = actionHook(unlockWithFace);
+export const useCheckPin = actionHook(lock.checkPin);
+export const useSetPin = actionHook(lock.setPin);
+export const useRemoveLock = actionHook(lock.removeLock);
+export const useSetFaceUnlock = actionHook(lock.setFaceUnlock);
 export const useFaceUnlockAvailable = (): boolean =>
   useQuery({ queryKey: ['biometrics'], queryFn: lock.faceUnlockAvailable }).data ?? false;
 

@@ -1,17 +1,18 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { buyPro, checkEntitlement, loadOffer, restorePurchases } from '@/services/pro';
-import { useWrite } from './ledger';
+import { buyPro, checkEntitlement, loadOffer, restorePurchases, type Offer } from '@/services/pro';
+import { writeHook } from './factories';
 
 export { billingControls } from '@/services/pro';
 
-export const useOffer = () => useQuery({ queryKey: ['offer'], queryFn: loadOffer });
-export const useBuyPro = () => useWrite(buyPro);
-export const useRestorePurchases = () => useWrite(restorePurchases);
+export const useOffer = (): UseQueryResult<Offer> => useQuery({ queryKey: ['offer'], queryFn: loadOffer });
+export const useBuyPro = writeHook(buyPro);
+export const useRestorePurchases = writeHook(restorePurchases);
+const useCheck = writeHook(checkEntitlement);
 
 /** Asks the store once the data is on screen. Nothing waits for the answer, and a failure changes nothing. */
 export function useEntitlementCheck(loaded: boolean): void {
-  const { mutate } = useWrite(checkEntitlement);
+  const { mutate } = useCheck();
   useEffect(() => {
     if (loaded) mutate();
   }, [loaded, mutate]);

@@ -6,13 +6,13 @@ import {
   restoreSubscription,
   saveSubscription,
 } from '@/services/subscriptions';
-import { useWrite } from './ledger';
+import { writeHook } from './factories';
 
-export const useSaveSubscription = () => useWrite(saveSubscription);
-export const useArchiveSubscription = () => useWrite(archiveSubscription);
-export const useRestoreSubscription = () => useWrite(restoreSubscription);
-export const useDeleteSubscription = () => useWrite(deleteSubscription);
-export const useSaveIncome = () => useWrite(saveIncome);
-export const useDeleteIncome = () => useWrite(deleteIncome);
-export const useSaveCategory = () => useWrite(saveCategory);
-export const useDeleteCategory = () => useWrite(deleteCategory);
+export const useSaveSubscription = writeHook(saveSubscription);
+export const useArchiveSubscription = writeHook(archiveSubscription);
+export const useRestoreSubscription = writeHook(restoreSubscription);
+export const useDeleteSubscription = writeHook(deleteSubscription);
+export const useSaveIncome = writeHook(saveIncome);
+export const useDeleteIncome = writeHook(deleteIncome);
+export const useSaveCategory = writeHook(saveCategory);
+export const useDeleteCategory = writeHook(deleteCategory);

@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient, skipToken } from '@tanstack/react-query';
+import { useQuery, useQueryClient, skipToken } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import type { Book } from '@/context/book';
@@ -6,6 +6,7 @@ import { askForReminders, syncReminders, type ReminderStatus } from '@/services/
 import { observable } from '@/services/observable';
 import { vault } from '@/services/vault';
 import { useObserved } from '../useObserved';
+import { actionHook } from './factories';
 
 const KEY = ['reminders'];
 /** Long enough for the screen to paint after a save. */
@@ -15,11 +16,9 @@ const permissionRequests = observable(0);
 export const useReminderStatus = (): ReminderStatus | undefined =>
   useQuery<ReminderStatus>({ queryKey: KEY, queryFn: skipToken, gcTime: Infinity }).data;
 
-export const useAskForReminders = () =>
-  useMutation({
-    mutationFn: askForReminders,
-    onSettled: () => permissionRequests.set(permissionRequests.get() + 1),
-  });
+export const useAskForReminders = actionHook(() =>
+  askForReminders().then(() => permissionRequests.set(permissionRequests.get() + 1)),
+);
 
 /** Plans again after unlock, after any change, each new day and on every return to the foreground. */
 export function useReminderSync(book: Book | null): void {

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { changeCurrency, previewCurrencyChange } from '@/services/currency';
 import { finishFirstRun, saveReminderSettings } from '@/services/settings';
-import { useWrite } from './ledger';
+import { actionHook, writeHook } from './factories';
 
-export const useFinishFirstRun = () => useWrite(finishFirstRun);
-export const useSaveReminderSettings = () => useWrite(saveReminderSettings);
-export const usePreviewCurrencyChange = () => useMutation({ mutationFn: previewCurrencyChange });
-export const useChangeCurrency = () => useWrite(changeCurrency);
+export const useFinishFirstRun = writeHook(finishFirstRun);
+export const useSaveReminderSettings = writeHook(saveReminderSettings);
+export const usePreviewCurrencyChange = actionHook(previewCurrencyChange);
+export const useChangeCurrency = writeHook(changeCurrency);

@@ -2,7 +2,7 @@ const { join } = require('node:path');
 const { build } = require('esbuild');
 const standIns = require('./modules');
 
-// expo-sqlite imports these for features that the app does not use.
+// Below the screens, nothing is used from these but the platform's name.
 const UNUSED = /^(react-native|expo-asset|expo\/devtools)$/;
 
 /** Bundles `entry` with the app's native code and the stand-ins, so that plain Node can run it. */
@@ -23,7 +23,9 @@ module.exports = async function bundleForNode(entry, name) {
           for (const [pattern, path] of Object.entries(standIns))
             onResolve({ filter: new RegExp(pattern) }, () => ({ path }));
           onResolve({ filter: UNUSED }, ({ path }) => ({ path, namespace: 'unused' }));
-          onLoad({ filter: /./, namespace: 'unused' }, () => ({ contents: 'module.exports = {}' }));
+          onLoad({ filter: /./, namespace: 'unused' }, () => ({
+            contents: 'module.exports = { Platform: { OS: "ios" } }',
+          }));
         },
       },
     ],

@@ -37,14 +37,21 @@ module.exports = {
     device.shared.push({ ...options, name: basename(path), bytes: new Uint8Array(fs.readFileSync(path)) });
   },
 
-  // expo-document-picker, which leaves a copy in the cache
-  async getDocumentAsync() {
+  // expo-document-picker. iOS always copies the file to an inbox; Android gives the original unless asked to copy.
+  async getDocumentAsync({ copyToCacheDirectory }) {
     const picked = await device.picked;
     if (!picked) return { canceled: true, assets: null };
-    const folder = join(device.folder, 'app/cache/DocumentPicker');
-    fs.mkdirSync(folder, { recursive: true });
-    fs.writeFileSync(join(folder, 'copy'), picked.bytes);
-    return { canceled: false, assets: [{ name: picked.name, uri: `file://${folder}/copy` }] };
+    const folders = [
+      require('react-native').Platform.OS === 'ios' && 'tmp/Inbox',
+      copyToCacheDirectory && 'cache/DocumentPicker',
+    ];
+    let uri = 'content://original';
+    for (const folder of folders.filter(Boolean).map((name) => join(device.folder, 'app', name))) {
+      fs.mkdirSync(folder, { recursive: true });
+      fs.writeFileSync(join(folder, 'copy'), picked.bytes);
+      uri = `file://${folder}/copy`;
+    }
+    return { canceled: false, assets: [{ name: picked.name, uri }] };
   },
 
   // expo-quick-actions

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { subscriptionsCsv } from '@/domain/csv/exports';
 import { planImport, recordsOf } from '@/domain/csv/importPlan';
 import { parseCsv } from '@/domain/csv/parse';
@@ -21,7 +21,7 @@ async function imported(content, { currency = 'USD', answers = {} } = {}) {
     answers,
   });
   let id = 0;
-  return { skipped: plan.skipped, ...recordsOf(plan, [], noon(TODAY), () => String(++id)) };
+  return { skipped: plan.skipped, ...recordsOf(plan.items, [], noon(TODAY), () => String(++id)) };
 }
 
 const withCells = (amounts, dates = []) =>
@@ -97,7 +97,7 @@ describe('a file as people save it', () => {
     ],
     ['title and empty rows', `Our costs, 2026\n\n${saved(rows, ',', '\n,,,\n')}\n\n`],
     ['a full-width currency code', CLEAN.replaceAll('USD', 'ＵＳＤ')],
-['decomposed accents', CLEAN.normalize('NFD')],
+    ['decomposed accents', CLEAN.normalize('NFD')],
     ['American dates', CLEAN.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$2/$3/$1')],
   ])('%s', async (_, content) => {
     expect(await imported(content)).toEqual(await imported(CLEAN));

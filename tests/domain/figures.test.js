@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { columnGeometry, PLOT_HEIGHT, valueAxis } from '@/components/graph/columnGeometry';
 import { byCategory, byItem, byNeed } from '@/domain/breakdown';
 import { totalOf } from '@/domain/charges';

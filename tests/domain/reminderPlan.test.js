@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { localDay, localInstant, localTime } from '@/domain/day';
 import { planReminders, subscriptionOfNotice, trialSavedTooLate } from '@/domain/reminderPlan';
 import { subscriptions } from '../support/arbitraries';

@@ -1,5 +1,5 @@
 import { addDays, addMonths, format, parseISO } from 'date-fns';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { ALL_TIME, isDay, localDay, shiftDay, weekdayOf } from '@/domain/day';
 import { chargeDays } from '@/domain/schedule';
 import { dayNear, subscription } from '../support/arbitraries';

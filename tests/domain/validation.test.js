@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { CURRENCIES, largestAmount, plainAmount } from '@/domain/currency';
 import { checkCategory, checkPassphrase, checkSubscription } from '@/domain/validation';
 import { draft } from '../support/records';

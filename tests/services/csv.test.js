@@ -10,11 +10,12 @@ const lastExport = () => Buffer.from(device.shared.at(-1).bytes).toString();
 const preview = async (app, content, answers = {}) =>
   app.previewImport(new Uint8Array(Buffer.from(content)), answers, await app.loadLedger());
 const importFile = async (app, ...args) => app.commitImport({ plan: await preview(app, ...args) });
-const inCache = () => Object.keys(appFiles()).filter((path) => path.startsWith('cache'));
+const inCache = () => Object.keys(appFiles()).filter((path) => !path.startsWith('documents'));
 
 test('importing twice does not double the totals, and exporting gives the file back', async () => {
   const app = await install({ pro: true });
-  await importFile(app, CLEAN);
+  const plan = await preview(app, CLEAN);
+  await Promise.all([app.commitImport({ plan }), app.commitImport({ plan })]);
   expect((await preview(app, CLEAN)).skipped.map(({ reason }) => reason)).toEqual(
     Array(8).fill('It is already there.'),
   );

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { historyOf, nextCharges, totalOf } from '@/domain/charges';
 import { subscriptionsCsv } from '@/domain/csv/exports';
 import { ALL_TIME, localDay, monthKey, shiftDay } from '@/domain/day';

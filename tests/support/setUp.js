@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import device from '../device';
 
 fc.configureGlobal({ seed: 2027, numRuns: 200 });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useBook } from '@/context/book';
 import { Column } from '../../layout';
+import { AfterFirstPaint } from '../../layout/AfterFirstPaint';
 import { Message } from '../../notice/Message';
 import { Page } from '../../page';
 import { NoSubscriptions } from '../subscriptions/NoSubscriptions';
@@ -49,11 +50,13 @@ export function Analytics(): ReactNode {
       ) : (
         <Column gap={28}>
           {overview.paying.length > 0 ? <CategoryBreakdown /> : <NothingPaid />}
-          <OverTime />
-          <NeedSplit items={overview.paying}>
-            {overview.paying.some((item) => !item.essential) && <WhatIfButton />}
-          </NeedSplit>
-          <IncomeAgainstSpending />
+          <AfterFirstPaint>
+            <OverTime />
+            <NeedSplit items={overview.paying}>
+              {overview.paying.some((item) => !item.essential) && <WhatIfButton />}
+            </NeedSplit>
+            <IncomeAgainstSpending />
+          </AfterFirstPaint>
         </Column>
       )}
     </Page>

@@ -38,6 +38,7 @@ export function Calendar(): ReactNode {
   const totals = covers(source, month) ? monthTotals(source, month, month)[0] : undefined;
   const charges = chargesOf(source, month);
   const listed = day ? inDateOrder(charges.get(day) ?? []) : [];
+  const select = (chosen: Day): void => setView({ month: monthOf(chosen), day: chosen });
   const show = (next: Month): void => setView(next === monthOf(today) ? null : { month: next, day: null });
 
   return (
@@ -80,14 +81,17 @@ export function Calendar(): ReactNode {
             month={month}
             height={GRID_HEIGHT}
             onChange={show}
-            drawMonth={(page) => (
-              <MonthGrid
-                month={page}
-                charges={page === month ? charges : chargesOf(source, page)}
-                selected={day}
-                onSelect={(chosen) => setView({ month: page, day: chosen })}
-              />
-            )}
+            // The grid waits for its history, or it would be drawn twice.
+            drawMonth={(page) =>
+              source && (
+                <MonthGrid
+                  month={page}
+                  charges={page === month ? charges : chargesOf(source, page)}
+                  selected={day}
+                  onSelect={select}
+                />
+              )
+            }
           />
         </>
       }

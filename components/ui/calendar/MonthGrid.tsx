@@ -21,6 +21,7 @@ interface Props {
   onSelect: (day: Day) => void;
 }
 
+const NONE: Charge[] = [];
 const DOTS = 4;
 const COLUMN_PERCENT = 14.28;
 const WEEK_HEIGHT = 50;
@@ -45,8 +46,34 @@ function Marks({ charges }: { charges: Charge[] }): ReactNode {
   ));
 }
 
-export function MonthGrid({ month, charges, selected, onSelect }: Props): ReactNode {
+interface CellProps extends Pick<Props, 'onSelect'> {
+  day: Day;
+  charges: Charge[];
+  selected: boolean;
+}
+
+function DayCell({ day, charges, selected, onSelect }: CellProps): ReactNode {
   const { today, money } = useBook();
+  const due =
+    charges.length > 0 ? `${counted(charges.length, 'charge')}, ${money(totalOf(charges))}` : 'no charges';
+  return (
+    <Tappable
+      testID={`day-${day}`}
+      aria-label={`${fullDate(day)}, ${due}`}
+      onPress={() => onSelect(day)}
+      style={[styles.cell, day === today && styles.today, selected && styles.selected]}
+    >
+      <AppText {...FIXED} tone={day === today || selected ? 'brandInk' : 'ink'} style={styles.number}>
+        {dayOfMonth(day)}
+      </AppText>
+      <View style={styles.marks}>
+        <Marks charges={charges} />
+      </View>
+    </Tappable>
+  );
+}
+
+export function MonthGrid({ month, charges, selected, onSelect }: Props): ReactNode {
   const days = daysOf(month);
   const lead = (weekdayOf(days[0]!) - firstWeekday() + 7) % 7;
   return (
@@ -57,29 +84,16 @@ export function MonthGrid({ month, charges, selected, onSelect }: Props): ReactN
         </AppText>
       ))}
       <View style={{ width: `${lead * COLUMN_PERCENT}%` }} />
-      {days.map((day) => {
-        const due = charges.get(day) ?? [];
-        return (
-          <Tappable
-            key={day}
-            testID={`day-${day}`}
-            aria-label={`${fullDate(day)}, ${due.length > 0 ? `${counted(due.length, 'charge')}, ${money(totalOf(due))}` : 'no charges'}`}
-            onPress={() => onSelect(day)}
-            style={[styles.cell, day === today && styles.today, day === selected && styles.selected]}
-          >
-            <AppText
-              {...FIXED}
-              tone={day === today || day === selected ? 'brandInk' : 'ink'}
-              style={styles.number}
-            >
-              {dayOfMonth(day)}
-            </AppText>
-            <View style={styles.marks}>
-              <Marks charges={due} />
-            </View>
-          </Tappable>
-        );
-      })}
+      {days.map((day, at) => (
+        // Keyed by position, so that a swipe reuses the cells.
+        <DayCell
+          key={at}
+          day={day}
+          charges={charges.get(day) ?? NONE}
+          selected={day === selected}
+          onSelect={onSelect}
+        />
+      ))}
     </View>
   );
 }

@@ -27,7 +27,7 @@ export function ExportPage(): ReactNode {
   const [typed, setTyped] = useKeptState<DayRange>('range', { from: '', to: '' });
   const range = openEnded(typed);
   const backwards = range.from > range.to;
-  const exporter = (request: ExportRequest) => ({
+  const exporter = (request: ExportRequest): { disabled: boolean; onPress: () => void } => ({
     disabled: isPending,
     onPress: () => void attempt(mutateAsync(request)),
   });

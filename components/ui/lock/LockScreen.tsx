@@ -1,6 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 import { useLockStatus, useUnlockWithFace, useUnlockWithPin } from '@/hooks/data/lock';
+import { leaveOnDismissKey } from '@/platform/dismissKey';
 import { AppButton } from '../../button';
 import { Column } from '../../layout';
 import { Page } from '../../page';
@@ -24,6 +25,7 @@ export function LockScreen(): ReactNode {
   const { mutate: tryFace } = useUnlockWithFace();
   const [forgotten, setForgotten] = useState(false);
   useEffect(() => (faceUnlock ? onceInFront(() => tryFace()) : undefined), [faceUnlock, tryFace]);
+  useEffect(() => leaveOnDismissKey(), []);
   return (
     <Page title="Locked" onBack={null}>
       <PinCheck prompt="Enter your PIN" check={tryPin} />

@@ -15,7 +15,7 @@ interface Props extends Partial<ItemCardProps> {
 }
 
 /** A subscription on one of its dates. It leads to Detail. */
-export function ChargeCard({ item, date, amountMinor = item.amountMinor, ...card }: Props): ReactNode {
+export function ChargeCard({ item, date, amountMinor, ...card }: Props): ReactNode {
   const { money, today, categoryOf } = useBook();
   const endsTrial = date === item.trialEndsOn;
   const when = date ? nearDate(date, today) : 'Archived';
@@ -24,7 +24,7 @@ export function ChargeCard({ item, date, amountMinor = item.amountMinor, ...card
       name={item.name}
       colour={categoryOf(item.categoryId).colour}
       detail={cycleLabel(item)}
-      amount={money(amountMinor)}
+      amount={money(amountMinor ?? item.amountMinor)}
       when={endsTrial ? `Trial ending · ${when}` : when}
       whenTone={endsTrial ? 'warnInk' : 'muted'}
       onPress={() => openSubscription(item.id)}

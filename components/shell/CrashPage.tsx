@@ -1,0 +1,20 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactNode } from 'react';
+import { AppButton } from '../button';
+import { Message } from '../notice/Message';
+import { Page } from '../page';
+
+export function CrashPage({ retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <Page title="Subscription Tracker" onBack={null}>
+      <Message
+        glyph="warning"
+        hue="warn"
+        title="Something went wrong"
+        text="The screen could not be drawn. What you saved is safe."
+      >
+        <AppButton label="Try again" onPress={retry} />
+      </Message>
+    </Page>
+  );
+}
