@@ -11,7 +11,10 @@ export const engine: Engine = {
 
   async sizeOf(name) {
     const file = fileNamed(name);
-    return file.exists ? file.size : 0;
+    const size: number | null = file.exists ? file.size : 0;
+    // Both platforms answer null when they cannot tell. Taken for an empty file, that would start the app afresh.
+    if (size === null) throw new Error('The size of the database is unknown');
+    return size;
   },
 
   async open(name) {

@@ -8,7 +8,7 @@ export type Secret = { key: string } | { passphrase: string };
 export const CONNECTION_SETTINGS = `PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY; PRAGMA secure_delete = ON;
   PRAGMA synchronous = EXTRA; PRAGMA fullfsync = ON; PRAGMA trusted_schema = OFF`;
 
-export const isRawKey = (key: string): boolean => /^[0-9a-f]{64}$/.test(key);
+const isRawKey = (key: string): boolean => /^[0-9a-f]{64}$/.test(key);
 
 /** A key cannot be bound as a parameter. */
 function keyLiteral(secret: Secret): string {

@@ -10,7 +10,7 @@ let live: Connection | null = null;
 /** The one queue. All work on any database file takes its turn here, and must not queue more from inside. */
 export const inTurn = pLimit(1);
 
-export function liveConnection(): Connection {
+function liveConnection(): Connection {
   if (!live) throw new StorageError('closed');
   return live;
 }

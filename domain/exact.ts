@@ -11,7 +11,7 @@ export interface Exact {
 }
 
 export const exact = (over: number, under = 1): Exact => ({ over: new Whole(over), under: new Whole(under) });
-export const ZERO = exact(0);
+const ZERO = exact(0);
 
 export const times = (value: Exact, factor: number): Exact => ({
   over: value.over.times(factor),

@@ -20,7 +20,7 @@ interface Occurrence {
 }
 
 /** iOS drops anything past this many, silently. */
-export const MOST_PENDING = 64;
+const MOST_PENDING = 64;
 const RENEWALS_AHEAD = 2;
 const KEEP_GOING = 'Open the app so that reminders go on.';
 

@@ -19,6 +19,7 @@ class Entry {
 
 class File extends Entry {
   get size() {
+    if (device.sizesUnknown) return null;
     return this.exists ? fs.statSync(this.path).size : 0;
   }
   create({ intermediates, overwrite } = {}) {

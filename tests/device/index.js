@@ -20,6 +20,7 @@ device.reset = (folder) => {
     engine: 'sqlcipher',
     beforeSql: null,
     beforeDelete: null,
+    sizesUnknown: false,
     keychain: { unreadable: false, dropsWrites: false },
     permission: { status: 'granted', granted: true, canAskAgain: true },
     notifications: {

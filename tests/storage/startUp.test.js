@@ -67,6 +67,12 @@ test('a key that cannot be read erases nothing, and Retry opens', async () => {
   expect(await names(app)).toEqual(['Kept']);
 });
 
+test('a file whose size cannot be read is not taken for a fresh install', async () => {
+  await withOneItem();
+  device.sizesUnknown = true;
+  await expectFaultAndNoChange('failed');
+});
+
 test('a damaged file is reported and left untouched, until Erase', async () => {
   await withOneItem();
   writeFileSync(dataFile(), readFileSync(dataFile()).fill(7, 100, 200));
