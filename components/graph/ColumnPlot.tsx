@@ -28,6 +28,7 @@ export function ColumnPlot({
 }: Props): ReactNode {
   const { theme } = useUnistyles();
   const hatch = `hatch${useId().replace(/\W/g, '')}`;
+  const incomeLine = `M${forecastX},${axis.yOf(income)}H${width}`;
   return (
     <Svg width={width} height={headroom + PLOT_HEIGHT + 1} aria-hidden>
       <Defs>
@@ -53,15 +54,11 @@ export function ColumnPlot({
         <Path d={geometry.seams} stroke={theme.ground} />
         <Path d={geometry.trials} fill={theme.warnTint} stroke={theme.warnInk} strokeDasharray="3 2" />
         {income > 0 && (
-          <Line
-            testID="income-line"
-            x1={forecastX}
-            x2={width}
-            y1={axis.yOf(income)}
-            y2={axis.yOf(income)}
-            stroke={theme.earnInk}
-            strokeWidth={2.5}
-          />
+          <>
+            {/* A casing, which keeps the line clear where it crosses a column. */}
+            <Path d={incomeLine} stroke={theme.card} strokeWidth={5} />
+            <Path testID="income-line" d={incomeLine} stroke={theme.earnInk} strokeWidth={2.5} />
+          </>
         )}
       </G>
     </Svg>

@@ -3,13 +3,21 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { StyleSheet } from 'react-native-unistyles';
-import { COLUMN } from '@/theme/metrics';
+import { COLUMN, RADIUS } from '@/theme/metrics';
 import type { Hue } from '../glyph/GlyphTile';
 import { Callout } from '.';
 
 const toastIn = (hue: Hue) =>
   function drawToast({ text1, isVisible }: ToastConfigParams<unknown>): ReactNode {
-    return <View style={styles.toast}>{isVisible && text1 && <Callout hue={hue} text={text1} />}</View>;
+    return (
+      <View style={styles.toast}>
+        {isVisible && text1 && (
+          <View style={styles.raised}>
+            <Callout hue={hue} text={text1} />
+          </View>
+        )}
+      </View>
+    );
   };
 
 const KINDS = { success: toastIn('earn'), info: toastIn('warn'), error: toastIn('spend') };
@@ -22,4 +30,5 @@ export function Toasts(): ReactNode {
 
 const styles = StyleSheet.create({
   toast: { ...COLUMN, pointerEvents: 'none' },
+  raised: { borderRadius: RADIUS.control, boxShadow: '0 6px 20px rgba(0, 0, 0, 0.3)' },
 });

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet } from 'react-native-unistyles';
+import { useViewport } from '@/hooks/useViewport';
 import { COLUMN, TOUCH } from '@/theme/metrics';
 import { goBack } from '@/utils/navigation';
 import { GlyphButton } from '../button/GlyphButton';
@@ -19,13 +20,21 @@ export interface MastheadProps {
 
 export function Masthead({ title, fill = 'brand', onBack = goBack, action }: MastheadProps): ReactNode {
   const { top } = useSafeAreaInsets();
+  const { cramped } = useViewport();
   return (
     <View style={[fills[fill], { paddingTop: top }]}>
       <View style={styles.bar}>
         <View style={styles.end}>
           {onBack && <GlyphButton glyph="arrow-back" name="Back" tone="onFill" onPress={() => onBack()} />}
         </View>
-        <AppText variant="heading" tone="onFill" role="heading" aria-level={1} centred style={styles.title}>
+        <AppText
+          variant={cramped ? 'label' : 'heading'}
+          tone="onFill"
+          role="heading"
+          aria-level={1}
+          centred
+          style={styles.title}
+        >
           {title}
         </AppText>
         <View style={styles.end}>{action}</View>
@@ -50,5 +59,5 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
   },
   end: { width: TOUCH },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 });

@@ -18,10 +18,14 @@ interface PageProps extends FrameProps {
 }
 
 function Frame({ title, footer, children, ...masthead }: FrameProps): ReactNode {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <View style={styles.frame}>
-      {title !== undefined && <Masthead title={title} {...masthead} />}
+      {title === undefined ? (
+        <View style={[styles.statusBar, { height: top }]} />
+      ) : (
+        <Masthead title={title} {...masthead} />
+      )}
       {children}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
@@ -113,6 +117,7 @@ export function ListPage<Item>({
 
 const styles = StyleSheet.create((theme) => ({
   frame: { flex: 1, backgroundColor: theme.ground },
+  statusBar: { backgroundColor: theme.glow },
   content: { ...COLUMN, gap: 20 },
   clearOfMasthead: { paddingTop: 16 },
   item: { ...COLUMN, paddingTop: 8 },

@@ -26,7 +26,11 @@ export function Amount({ variant = 'strong', ...rest }: Props): ReactNode {
       {...rest}
       variant={variant}
       allowFontScaling={!shrinks}
-      style={[styles.figures, shrinks && { fontSize: largest, lineHeight: Math.ceil(largest * 1.4) }]}
+      style={[
+        // Inter's tabular hyphen is wide, which would spoil words.
+        /\d/.test(rest.children) && styles.figures,
+        shrinks && { fontSize: largest, lineHeight: Math.ceil(largest * 1.4) },
+      ]}
     />
   );
 }

@@ -41,6 +41,7 @@ function layoutFaults() {
     const parent = element.parentElement.getBoundingClientRect();
     if (text && (outside || element.scrollWidth > element.clientWidth + 1 || box.width > parent.width + 1))
       faults.push(`cut off: ${text}`);
+    if (outside && element.matches('button')) faults.push(`off screen: ${element.ariaLabel}`);
     if (
       element.matches('button, input, select, [role=radio], [role=switch], [role=checkbox], [role=tab]') &&
       Math.min(box.width, box.height) < 43.5

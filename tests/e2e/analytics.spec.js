@@ -84,6 +84,17 @@ test('a month on the timeline agrees with the Calendar', async ({ user }) => {
   await expect(user.id('calendar-total')).toHaveText('$1,783.26');
 });
 
+test('the timeline opens on this month, pages, and keeps its place', async ({ user }) => {
+  await open(user, 'household');
+  await user.id('timeline').scrollIntoViewIfNeeded();
+  await expect(user.id('timeline-2027-01')).toBeInViewport();
+  await user.tap('Later months');
+  await expect(user.id('timeline-2027-10')).toBeInViewport({ ratio: 0.5 });
+  await user.id('timeline-2027-10').click();
+  await user.back();
+  await expect(user.id('timeline-2027-10')).toBeInViewport();
+});
+
 test('the timeline keeps the prices then paid, 42.00 in all, also after archiving', async ({
   user,
   page,

@@ -69,7 +69,7 @@ export function TimelineSection({ months, category }: Props): ReactNode {
   return (
     <Section
       title="Timeline"
-      note={`What is charged each month, in ${settings.currency}. Swipe for more; tap a month to open it.`}
+      note={`What is charged each month, in ${settings.currency}. Tap a month to open it.`}
     >
       {months ? (
         <>

@@ -22,12 +22,12 @@ export function BackupForm(): ReactNode {
       }
     >
       <AppText tone="muted">
-        One encrypted file with everything in it. Use it to move to a new phone, or if this one is lost.
+        {`One encrypted file with everything in it, for moving to a new phone or losing this one. Choose a passphrase of at least ${PASSPHRASE_LENGTH} characters.`}
       </AppText>
       <FormText
         name="passphrase"
         label="Passphrase"
-        placeholder={`At least ${PASSPHRASE_LENGTH} characters`}
+
         secureTextEntry
         autoCapitalize="none"
       />

@@ -7,6 +7,7 @@ import { AppButton } from '../../button';
 import { TextField } from '../../field/TextField';
 import { Card, Fact } from '../../layout';
 import { Callout } from '../../notice';
+import { Message } from '../../notice/Message';
 import { TypingPage } from '../../page';
 import { AppText } from '../../text';
 import { lastBackupLabel } from './lastBackupLabel';
@@ -34,6 +35,7 @@ export function RestoreFlow({ onBack }: { onBack?: () => void }): ReactNode {
     setFile(picked);
   }
 
+  const choose = (): void => run(pick.mutateAsync().then(adopt));
   const source = file && { bytes: file.bytes, passphrase };
   const step = summary ? (
     <AppButton
@@ -54,17 +56,20 @@ export function RestoreFlow({ onBack }: { onBack?: () => void }): ReactNode {
 
   return (
     <TypingPage title="Restore a backup" onBack={onBack} footer={step}>
-      <AppText tone="muted">
-        {file
-          ? file.name
-          : 'Choose a backup made by this app. You see what it holds before anything changes.'}
-      </AppText>
-      <AppButton
-        label={file ? 'Choose another file' : 'Choose file'}
-        look={file ? 'soft' : 'solid'}
-        disabled={restore.isPending}
-        onPress={() => run(pick.mutateAsync().then(adopt))}
-      />
+      {file ? (
+        <>
+          <AppText tone="muted">{file.name}</AppText>
+          <AppButton label="Choose another file" look="soft" disabled={restore.isPending} onPress={choose} />
+        </>
+      ) : (
+        <Message
+          glyph="refresh"
+          title="Bring your data back"
+          text="Choose a backup made by this app. You see what it holds before anything changes."
+        >
+          <AppButton label="Choose file" onPress={choose} />
+        </Message>
+      )}
       {file && !summary && (
         <TextField
           label="Passphrase"

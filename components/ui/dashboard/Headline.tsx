@@ -2,7 +2,6 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { StyleSheet, useUnistyles } from 'react-native-unistyles';
 import { useBook } from '@/context/book';
 import { COLUMN } from '@/theme/metrics';
@@ -16,9 +15,8 @@ import { IncomeCards } from './IncomeCards';
 export function Headline(): ReactNode {
   const { overview, money } = useBook();
   const { theme } = useUnistyles();
-  const { top } = useSafeAreaInsets();
   return (
-    <LinearGradient colors={[theme.glow, theme.ground]} style={{ paddingTop: top + 8, paddingBottom: 20 }}>
+    <LinearGradient colors={[theme.glow, theme.ground]} style={{ paddingTop: 8, paddingBottom: 20 }}>
       <View style={styles.content}>
         <Spread>
           <AppText variant="heading" role="heading" aria-level={1}>

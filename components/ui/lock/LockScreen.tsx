@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { useLockStatus, useUnlockWithFace, useUnlockWithPin } from '@/hooks/data/lock';
 import { leaveOnDismissKey } from '@/platform/dismissKey';
 import { AppButton } from '../../button';
+import { GlyphTile } from '../../glyph/GlyphTile';
 import { Column } from '../../layout';
 import { Page } from '../../page';
 import { EraseSheet } from '../settings/EraseSheet';
@@ -28,6 +29,9 @@ export function LockScreen(): ReactNode {
   useEffect(() => leaveOnDismissKey(), []);
   return (
     <Page title="Locked" onBack={null}>
+      <Column style={{ alignItems: 'center' }}>
+        <GlyphTile name="lock-closed" large />
+      </Column>
       <PinCheck prompt="Enter your PIN" check={tryPin} />
       <Column gap={0}>
         {faceUnlock && <AppButton label="Use face unlock" glyph="scan" look="bare" onPress={tryFace} />}
