@@ -84,10 +84,9 @@ export function MonthGrid({ month, charges, selected, onSelect }: Props): ReactN
         </AppText>
       ))}
       <View style={{ width: `${lead * COLUMN_PERCENT}%` }} />
-      {days.map((day, at) => (
-        // Keyed by position, so that a swipe reuses the cells.
+      {days.map((day) => (
         <DayCell
-          key={at}
+          key={day}
           day={day}
           charges={charges.get(day) ?? NONE}
           selected={day === selected}
