@@ -1,5 +1,8 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { vault } from '@/services/vault';
+
+// By default React Query reports on a timer, so the screen behind a saved form would be drawn stale, then again.
+notifyManager.setScheduler((report) => queueMicrotask(report));
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -25,6 +25,8 @@ export function MomentField({ label, mode, value, onChange, error }: MomentField
 
   function toggle(): void {
     Keyboard.dismiss();
+    // iOS's wheel opens on today and reports only when it is turned.
+    if (value === '' && Platform.OS === 'ios') onChange(today);
     setOpen(!open);
   }
 

@@ -106,7 +106,7 @@ export function ListPage<Item>({
           </>
         }
         initialNumToRender={8}
-        maxToRenderPerBatch={6}
+        maxToRenderPerBatch={4}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useBook } from '@/context/book';
 import type { Period } from '@/domain/averages';
 import { byCategory } from '@/domain/breakdown';
@@ -26,6 +26,7 @@ const CHARTS = [
   { value: 'bars', name: 'Bars', glyph: 'bar-chart' },
   { value: 'ring', name: 'Ring', glyph: 'pie-chart' },
 ] as const;
+const ROWS_IN_VIEW = 6;
 const ROWS_AT_A_TIME = 50;
 
 export function CategoryBreakdown(): ReactNode {
@@ -34,6 +35,8 @@ export function CategoryBreakdown(): ReactNode {
   const [need, setNeed] = useKeptState<Need>('need', 'all');
   const [chart, setChart] = useKeptState<'bars' | 'ring'>('chart', 'bars');
   const [rowLimit, setRowLimit] = useState(ROWS_AT_A_TIME);
+  // The rows in view are painted first.
+  const drawnRows = useDeferredValue(rowLimit, ROWS_IN_VIEW);
   const { rows, total, rounding } = byCategory(
     overview.paying.filter((item) => meetsNeed(item, need)),
     categories,
@@ -86,7 +89,7 @@ export function CategoryBreakdown(): ReactNode {
             : 'Everything that you pay for is marked essential.'}
         </AppText>
       )}
-      {rows.slice(0, rowLimit).map(({ subject: { category, items }, amount, percent, length }) => (
+      {rows.slice(0, drawnRows).map(({ subject: { category, items }, amount, percent, length }) => (
         <BarRow
           key={category.id}
           testID="category-row"
@@ -105,7 +108,7 @@ export function CategoryBreakdown(): ReactNode {
           onPress={() => setRowLimit(rowLimit + ROWS_AT_A_TIME)}
         />
       ) : (
-        <RoundingRow amount={rounding} />
+        rows.length <= drawnRows && <RoundingRow amount={rounding} />
       )}
     </Column>
   );
