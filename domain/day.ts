@@ -1,6 +1,7 @@
 import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
+import { FIRST_DAY, LAST_DAY } from '@/constants/limits';
 import type { Day, DayRange, Month } from '@/interfaces/records';
 
 interface MonthTable {
@@ -65,6 +66,8 @@ export function shiftDay(day: Day, by: number): Day {
 
 export const isDay = (text: string): boolean =>
   /^[1-9]\d{3}-(0[1-9]|1[0-2])-\d\d$/.test(text) && daysOf(monthOf(text))[dayOfMonth(text) - 1] === text;
+
+export const isSupportedDay = (text: string): boolean => isDay(text) && text >= FIRST_DAY && text <= LAST_DAY;
 
 export const localDay = (instant: Date): Day =>
   composeDay(instant.getFullYear(), instant.getMonth() + 1, instant.getDate());

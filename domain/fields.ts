@@ -3,7 +3,7 @@ import { FIRST_DAY, LAST_DAY } from '@/constants/limits';
 import type { Minor } from '@/interfaces/records';
 import { asciiDigits, impliedMark, readsBothWays, splitNumber } from './amountText';
 import { digitsOf, largestAmount, plainAmount } from './currency';
-import { isDay } from './day';
+import { isDay, isSupportedDay } from './day';
 import { UserError } from './errors';
 
 export type FieldErrors = Record<string, string>;
@@ -64,10 +64,7 @@ export const dayField = (label: string): Field<string> =>
   z
     .string()
     .refine(isDay, `${label} must be a real date.`)
-    .refine(
-      (day) => day >= FIRST_DAY && day <= LAST_DAY,
-      `${label} must be from ${FIRST_DAY.slice(0, 4)} to ${LAST_DAY.slice(0, 4)}.`,
-    );
+    .refine(isSupportedDay, `${label} must be from ${FIRST_DAY.slice(0, 4)} to ${LAST_DAY.slice(0, 4)}.`);
 
 /** Returns the amount, or the message that says what is wrong with it. */
 function readAmount(typed: string, currency: string, largest: Minor): Minor | string {

@@ -8,7 +8,7 @@ import { planImport, recordsOf } from '@/domain/csv/importPlan';
 import type { Answers } from '@/domain/csv/question';
 import { readTable } from '@/domain/csv/table';
 import { isCurrency } from '@/domain/currency';
-import { isDay, localDay } from '@/domain/day';
+import { isSupportedDay, localDay } from '@/domain/day';
 import { figuresOf } from './figures';
 
 const USAGE =
@@ -27,7 +27,7 @@ async function inspect(): Promise<object> {
     options: { today: text, currency: text, dates: text, decimal: text },
   });
   const { today = localDay(new Date()), currency = 'USD' } = values;
-  if (positionals.length !== 1 || !isDay(today) || !isCurrency(currency)) throw new Error(USAGE);
+  if (positionals.length !== 1 || !isSupportedDay(today) || !isCurrency(currency)) throw new Error(USAGE);
   const answers: Answers = {
     dateOrder: oneOf(values.dates, ['day-first', 'month-first']),
     decimalMark: oneOf(values.decimal, ['.', ',']),

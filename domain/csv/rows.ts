@@ -32,6 +32,11 @@ const CYCLES = vocabulary<CycleType>(
   ['yearly', 'yearly year annual annually'],
   ['custom', 'custom'],
 );
+const NAMED_INTERVALS = vocabulary<Partial<SubscriptionDraft>>(
+  [{ customEvery: '1', customUnit: 'day' }, 'daily'],
+  [{ customEvery: '2', customUnit: 'week' }, 'fortnightly'],
+  [{ customEvery: '3', customUnit: 'month' }, 'quarterly'],
+);
 const UNITS = vocabulary<CycleUnit>(['day', 'day days'], ['week', 'week weeks'], ['month', 'month months']);
 const ESSENTIAL = vocabulary(
   [true, 'true yes y 1 x essential wahr vrai verdadero vero waar'],
@@ -59,8 +64,10 @@ function meaningOf<Meaning>(
 }
 
 function cycleFields(row: TableRow): Partial<SubscriptionDraft> {
-  const cycleType = meaningOf(row, 'cycle', CYCLES, 'weekly, monthly, semimonthly, yearly or custom');
   const every = NO_VALUE.test(keyword(row.cells.every)) ? '' : wholeNumber(row.cells.every);
+  const interval = NAMED_INTERVALS.get(keyword(row.cells.cycle));
+  if (interval && every === '') return { cycleType: 'custom', ...interval };
+  const cycleType = meaningOf(row, 'cycle', CYCLES, 'weekly, monthly, semimonthly, yearly or custom');
   if (cycleType === 'custom') {
     return { cycleType, customEvery: every, customUnit: meaningOf(row, 'unit', UNITS, 'day, week or month') };
   }

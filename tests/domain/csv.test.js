@@ -97,6 +97,7 @@ describe('a file as people save it', () => {
     ],
     ['title and empty rows', `Our costs, 2026\n\n${saved(rows, ',', '\n,,,\n')}\n\n`],
     ['a full-width currency code', CLEAN.replaceAll('USD', 'ＵＳＤ')],
+    ['a cycle called quarterly', CLEAN.replace('custom,3,month', 'Quarterly,,')],
     ['decomposed accents', CLEAN.normalize('NFD')],
     ['American dates', CLEAN.replace(/(\d{4})-(\d\d)-(\d\d)/g, '$2/$3/$1')],
   ])('%s', async (_, content) => {

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { MissingPage } from '@/components/page/MissingPage';
 import { MonthBreakdown } from '@/components/ui/analytics/MonthBreakdown';
-import { isDay, monthOf } from '@/domain/day';
+import { isSupportedDay, monthOf } from '@/domain/day';
 
 export default function MonthRoute(): ReactNode {
   const { month, category } = useLocalSearchParams<{ month: string; category?: string }>();
-  return isDay(`${month}-01`) ? (
+  return isSupportedDay(`${month}-01`) ? (
     <MonthBreakdown month={monthOf(month)} category={category} />
   ) : (
     <MissingPage />
