@@ -56,6 +56,8 @@ const TASKS = {
   check() {
     run('eslint', ['--max-warnings', '0', '.']);
     run('prettier', ['--check', '.']);
+    // Writes the types of the routes, so that every link is checked too.
+    run('expo', ['customize', 'tsconfig.json'], { env: OFFLINE });
     run('tsc', []);
   },
   bundles() {
