@@ -15,3 +15,6 @@ export function guardBrowserExits(onBack: () => void): () => void {
   guard = { state: history.state, address: location.href, onBack };
   return () => (guard = undefined);
 }
+
+/** Points a finished form's history entry at the Dashboard, so that Forward or a quick reload does not reopen it. */
+export const retireAddress = (): void => history.replaceState(history.state, '', '/');

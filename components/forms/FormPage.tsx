@@ -3,7 +3,7 @@ import { usePreventRemove, type NavigationAction } from 'expo-router/react-navig
 import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useAttempt } from '@/hooks/useAttempt';
-import { guardBrowserExits } from '@/platform/browserExits';
+import { guardBrowserExits, retireAddress } from '@/platform/browserExits';
 import { goBack } from '@/utils/navigation';
 import { AppButton } from '../button';
 import { GlyphButton } from '../button/GlyphButton';
@@ -56,8 +56,10 @@ export function FormPage<Draft extends FieldValues>({
     setProblem(undefined);
     const written = await attempt(work(), setProblem);
     stage.current = written ? 'done' : 'editing';
-    if (!written) setBusy(false);
-    else if (navigation.isFocused()) goBack();
+    if (!written) return setBusy(false);
+    if (!navigation.isFocused()) return;
+    retireAddress();
+    goBack();
   }
 
   const save = (): void => void form.handleSubmit((draft) => writeAndLeave(() => onSave(draft)))();

@@ -57,6 +57,7 @@ test('acceptance 5: a ninth item opens the Upgrade sheet and is not saved', asyn
   await expect(user.field('Name')).toHaveValue('Ninth');
   await user.back();
   await user.tap('Discard');
+  await expect(page).toHaveURL('/');
   await page.reload();
   await expect(user.id('monthly-total')).toHaveText('$8.00');
 });

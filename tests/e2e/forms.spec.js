@@ -30,6 +30,7 @@ test.describe('the subscription form', () => {
     await user.fill({ Name: 'Music', Amount: '12' });
     await user.button('Save').evaluate((button) => [button.click(), button.click()]);
     await expect(user.id('monthly-total')).toHaveText('$12.00');
+    await expect.poll(() => page.evaluate(() => window.navigation.canGoForward)).toBe(true);
     await page.reload();
     await expect(user.id('renewal')).toHaveCount(1);
   });

@@ -50,6 +50,7 @@ test('changing the PIN and turning the lock off ask for it', async ({ user, page
   await user.toggle('Lock with a PIN');
   await user.pin('2468');
   await expect(user.text('The lock is off.')).toBeVisible();
+  await expect(page).toHaveURL('/settings');
   await page.goto('/');
   await expect(user.id('monthly-total')).toHaveText('$77.00');
 });

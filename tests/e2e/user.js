@@ -14,7 +14,10 @@ function userOf(page) {
     tap: (name) => button(name).click(),
     choose: (name) => page.getByRole('radio', { name }).first().click(),
     toggle: (name) => page.getByRole('switch', { name }).click(),
-    tab: (name) => page.getByRole('tab', { name }).click(),
+    async tab(name) {
+      await page.getByRole('tab', { name }).click();
+      await expect(page).toHaveURL(name === 'Dashboard' ? '/' : `/${name.toLowerCase()}`);
+    },
     field: (label) => shown(page.getByLabel(label, { exact: true })),
     id: (testId) => shown(page.getByTestId(testId)),
     text: (text) => shown(page.getByText(text)),
@@ -41,8 +44,12 @@ function userOf(page) {
     },
 
     async save() {
+      const entry = () => page.evaluate(() => window.navigation.currentEntry.index);
+      const formEntry = await entry();
       await user.tap('Save');
       await expect(button('Save')).toBeHidden();
+      // The router moves the browser's history a moment after the screen.
+      await expect.poll(entry).toBeLessThan(formEntry);
     },
 
     async add(values, what = 'Add subscription') {
@@ -55,6 +62,7 @@ function userOf(page) {
     async openItem(name) {
       await user.tab('Subscriptions');
       await user.id('subscription-row').filter({ hasText: name }).click();
+      await expect(page).toHaveURL(/\/subscription\//);
     },
 
     async settings(entry) {
