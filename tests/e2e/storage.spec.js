@@ -101,6 +101,8 @@ test('without its key the data cannot be read, and Erase starts again', async ({
 
 test('a damaged page in the browser’s store is reported', async ({ user, page }) => {
   await user.startWith('household');
+  // Away from the app, whose entitlement check could write the damaged page anew.
+  await page.goto('/metadata.json');
   await page.evaluate(async () => {
     const db = await new Promise(
       (resolve) => (indexedDB.open('tracker-data').onsuccess = (event) => resolve(event.target.result)),
@@ -112,6 +114,6 @@ test('a damaged page in the browser’s store is reported', async ({ user, page 
     };
     await new Promise((resolve) => (change.oncomplete = resolve));
   });
-  await page.reload();
+  await page.goto('/');
   await expect(user.text('Your data is damaged')).toBeVisible();
 });
